@@ -1,3 +1,7 @@
 const { getDefaultConfig } = require("expo/metro-config")
 
-module.exports = getDefaultConfig(process.cwd())
+const config = getDefaultConfig(process.cwd())
+// The packed symbols.
+config.resolver.assetExts.push("txt")
+
+module.exports = config

@@ -1,0 +1,51 @@
+import type { SymbolChoice } from "@/core/symbols"
+import { SPACE } from "@/utils/theme"
+import { FlashList, type FlashListRef } from "@shopify/flash-list"
+import { useLayoutEffect, useRef } from "react"
+import { StyleSheet, useWindowDimensions } from "react-native"
+import SymbolTile from "./SymbolTile"
+
+const TILE_WIDTH = 92
+const MOST_COLUMNS = 8
+
+interface Props {
+  choices: SymbolChoice[]
+  selectedId: string | null
+  onChoose: (symbolId: string) => void
+}
+
+export default function SymbolGrid({ choices, selectedId, onChoose }: Props) {
+  const list = useRef<FlashListRef<SymbolChoice>>(null)
+  const { width, fontScale } = useWindowDimensions()
+  const fitting = (width - 2 * SPACE.sm) / (TILE_WIDTH * Math.max(1, fontScale))
+  const columns = Math.min(MOST_COLUMNS, Math.max(2, Math.floor(fitting)))
+
+  useLayoutEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [choices])
+
+  return (
+    <FlashList
+      ref={list}
+      testID="symbol-grid"
+      data={choices}
+      extraData={selectedId}
+      numColumns={columns}
+      // New results start at the top, rather than following a picture that moved.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.grid}
+      renderItem={({ item }) => (
+        <SymbolTile
+          choice={item}
+          selected={item.id === selectedId}
+          onChoose={onChoose}
+        />
+      )}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  grid: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.sm },
+})

@@ -1,0 +1,56 @@
+export const SYMBOL_CATEGORIES = {
+  core: "Core words",
+  people: "People",
+  feelings: "Feelings",
+  actions: "Actions",
+  food: "Food",
+  drinks: "Drinks",
+  play: "Play",
+  animals: "Animals",
+  body: "Body and health",
+  clothes: "Clothes",
+  home: "Home",
+  school: "School",
+  places: "Places",
+  transport: "Transport",
+  nature: "Nature",
+  sports: "Sports",
+  music: "Music",
+  celebrations: "Celebrations",
+  time: "Time",
+  describing: "Describing",
+  things: "Things",
+}
+export type SymbolCategory = keyof typeof SYMBOL_CATEGORIES
+
+/** One thing, and every drawing of it. */
+export interface Concept {
+  name: string
+  category: SymbolCategory
+  /** Words for which this is the everyday meaning, as "mum" for "woman". */
+  means: string[]
+  keywords: string[]
+  /** Symbol ids, best drawing first. Saved scenes hold them, so they never change. */
+  ids: string[]
+  /** What kind of drawing the best one is. */
+  style: "core" | "colour" | "line"
+}
+
+export interface SymbolChoice {
+  id: string
+  name: string
+}
+
+/** SVG documents by symbol id. */
+export type Shard = Record<string, string>
+
+export const SHARD_COUNT = 512
+export const INDEX_FILE = "index"
+
+/** Follows from the id alone, so drawing a symbol needs no index. */
+export function shardOf(symbolId: string) {
+  let hash = 0
+  for (let at = 0; at < symbolId.length; at++)
+    hash = (hash * 131 + symbolId.charCodeAt(at)) % 1_000_003
+  return `shard${hash % SHARD_COUNT}`
+}
