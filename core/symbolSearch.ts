@@ -3,7 +3,7 @@ import type { Concept, SymbolCategory, SymbolChoice } from "./symbols"
 import { contentOf, spellingOf, stemOf, wordsOf } from "./symbolWords"
 
 /** The share of a term's weight that each kind of match earns. */
-const MATCH = { exact: 1, inflected: 0.92, prefix: 0.3, wholePhrase: 3 }
+const MATCH = { exact: 1, inflected: 0.78, prefix: 0.3, wholePhrase: 3 }
 const STYLE_BONUS = { core: 22, colour: 14, line: 0 }
 /** The share of its concept's score that a second drawing keeps, and each one after. */
 const REPEAT = { second: 0.5, later: 0.85 }
