@@ -1,8 +1,9 @@
 import type { Concept } from "@/core/symbols"
-import { getIconData, iconToHTML, iconToSVG } from "@iconify/utils"
 import { readJson, readText, SOURCES } from "./files"
 
-type IconSet = Parameters<typeof getIconData>[0]
+type Box = Partial<Record<"left" | "top" | "width" | "height", number>>
+/** An Iconify set. Its icons inherit its box. */
+type IconSet = Box & { icons: Record<string, Box & { body: string }> }
 
 const COLOUR_SETS = [
   "noto",
@@ -35,11 +36,13 @@ export function readDrawing(symbolId: string) {
   if (set === "openmoji")
     return readText(`node_modules/openmoji/color/svg/${key}.svg`)
 
-  iconSets[set] ??= readJson(`node_modules/@iconify-json/${set}/icons.json`)
-  const icon = getIconData(iconSets[set]!, key)
+  const iconSet = (iconSets[set] ??= readJson<IconSet>(
+    `node_modules/@iconify-json/${set}/icons.json`,
+  ))
+  const icon = iconSet.icons[key]
   if (!icon) throw new Error(`${symbolId} is missing from its picture set`)
-  const { body, attributes } = iconToSVG(icon)
-  return iconToHTML(body, { viewBox: attributes.viewBox })
+  const { left = 0, top = 0, width = 16, height = 16 } = { ...iconSet, ...icon }
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${left} ${top} ${width} ${height}">${icon.body}</svg>`
 }
 
 /** Unicode's and OpenMoji's words for each emoji, by symbol id. */
