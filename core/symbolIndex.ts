@@ -21,7 +21,8 @@ export interface SymbolIndex {
   /** Each concept's drawings. */
   choices: SymbolChoice[][]
   spellings: Terms
-  stems: Terms
+  /** The spellings that share each stem. */
+  stems: Map<string, Set<string>>
   /** The keys of `spellings` in order, for finding prefixes. */
   alphabet: string[]
 }
@@ -32,6 +33,7 @@ function termsOf(concept: Concept): [words: string[], weight: number][] {
   const singly = (words: string[]) => words.map((word) => [word])
   const weigh = (weight: number, terms: string[][]) =>
     terms.map((term): [string[], number] => [term, weight])
+  const phrases = keywords.filter((words) => words.length > 1)
   const isCore = concept.style === "core"
   return [
     ...weigh(WEIGHT.meaning, concept.means.map(wordsOf)),
@@ -40,7 +42,7 @@ function termsOf(concept: Concept): [words: string[], weight: number][] {
     ...weigh(WEIGHT.head, [headOf(name)]),
     ...weigh(WEIGHT.nameWord, singly(name)),
     ...weigh(isCore ? WEIGHT.coreKeyword : WEIGHT.keyword, keywords),
-    ...weigh(WEIGHT.related, singly([...keywords.flat(), concept.category])),
+    ...weigh(WEIGHT.related, singly([...phrases.flat(), concept.category])),
   ]
 }
 
@@ -52,12 +54,20 @@ function addTerm(terms: Terms, term: string, concept: number, weight: number) {
 
 export function indexConcepts(concepts: Concept[]): SymbolIndex {
   const spellings: Terms = new Map()
-  const stems: Terms = new Map()
+  const stems: SymbolIndex["stems"] = new Map()
+  const stemmed = new Set<string>()
   concepts.forEach((concept, position) => {
     for (const [words, weight] of termsOf(concept)) {
       if (words.length === 0) continue
       addTerm(spellings, spellingOf(words), position, weight)
-      addTerm(stems, stemOf(words), position, weight)
+      // Stemming is the slow part, and most terms come many times.
+      if (stemmed.has(words.join())) continue
+      stemmed.add(words.join())
+      const stem = stemOf(words)
+      stems.set(
+        stem,
+        (stems.get(stem) ?? new Set<string>()).add(spellingOf(words)),
+      )
     }
   })
   return {

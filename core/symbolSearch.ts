@@ -14,22 +14,27 @@ type Scores = Map<number, number>
 
 function match(index: SymbolIndex, words: string[]): Scores {
   const scores: Scores = new Map()
-  const credit = (named: Scores | undefined, share: number) =>
-    named?.forEach((weight, concept) => {
+  const credit = (spelling: string, share: number) =>
+    index.spellings.get(spelling)?.forEach((weight, concept) => {
       if (weight * share > (scores.get(concept) ?? 0))
         scores.set(concept, weight * share)
     })
   const typed = spellingOf(words)
-  credit(index.spellings.get(typed), MATCH.exact)
-  credit(index.stems.get(stemOf(words)), MATCH.inflected)
+  credit(typed, MATCH.exact)
+  for (const spelling of index.stems.get(stemOf(words)) ?? [])
+    credit(spelling, MATCH.inflected)
   for (const spelling of spellingsStarting(index, typed))
-    credit(index.spellings.get(spelling), MATCH.prefix)
+    credit(spelling, MATCH.prefix)
   return scores
 }
 
 /** Everyday things have short names, and many sets have drawn them. */
-const familiarity = ({ style, ids, name }: Concept) =>
-  STYLE_BONUS[style] + Math.min(ids.length, 8) - name.length / 3
+function familiarity({ style, ids, name }: Concept) {
+  // "man running" and "woman running" repeat "person running".
+  const repeats = /^(wo)?man ./.test(name) ? 16 : 0
+  const drawn = Math.min(ids.length, 8)
+  return STYLE_BONUS[style] + drawn - name.length / 3 - repeats
+}
 
 /** Best first, with repeat drawings of one thing spread among the other things. */
 function rank(index: SymbolIndex, scores: Scores) {

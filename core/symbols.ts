@@ -44,13 +44,31 @@ export interface SymbolChoice {
 /** SVG documents by symbol id. */
 export type Shard = Record<string, string>
 
-export const SHARD_COUNT = 512
 export const INDEX_FILE = "index"
+
+/** An id is the set's name and the set's own key: "noto:dog", "openmoji:1F415". */
+export function splitId(symbolId: string) {
+  const [set = "", key = ""] = symbolId.split(":")
+  return { set, key }
+}
+
+/** The sets that lead most results have shards of their own, to be read ahead. */
+const LEADING_SETS = new Map([
+  ["core", 4],
+  ["noto", 64],
+])
+const OTHER_SHARD_COUNT = 384
+
+export const LEADING_SHARDS = [...LEADING_SETS].flatMap(([set, count]) =>
+  Array.from({ length: count }, (_, number) => `${set}${number}`),
+)
 
 /** Follows from the id alone, so drawing a symbol needs no index. */
 export function shardOf(symbolId: string) {
   let hash = 0
   for (let at = 0; at < symbolId.length; at++)
     hash = (hash * 131 + symbolId.charCodeAt(at)) % 1_000_003
-  return `shard${hash % SHARD_COUNT}`
+  const { set } = splitId(symbolId)
+  const count = LEADING_SETS.get(set)
+  return count ? `${set}${hash % count}` : `other${hash % OTHER_SHARD_COUNT}`
 }

@@ -3,8 +3,9 @@ import Note from "@/components/Note"
 import type { SymbolIndex } from "@/core/symbolIndex"
 import type { SymbolCategory } from "@/core/symbols"
 import { browseSymbols, findSymbols, openingSearch } from "@/core/symbolSearch"
+import { holdLeadingDrawings } from "@/stores/symbols"
 import { SPACE } from "@/utils/theme"
-import { useMemo, useState } from "react"
+import { useEffect, useMemo, useState } from "react"
 import { Keyboard, StyleSheet, View } from "react-native"
 import CategoryChips from "./CategoryChips"
 import SymbolGrid from "./SymbolGrid"
@@ -25,6 +26,7 @@ export default function SymbolFinder({ index, label, ...grid }: Props) {
     () => (query ? findSymbols(index, query) : browseSymbols(index, category)),
     [index, query, category],
   )
+  useEffect(() => holdLeadingDrawings(), [])
 
   function browse(chosen?: SymbolCategory) {
     Keyboard.dismiss()
@@ -43,7 +45,8 @@ export default function SymbolFinder({ index, label, ...grid }: Props) {
           autoCorrect={false}
           clearButtonMode="while-editing"
           enterKeyHint="search"
-          selectTextOnFocus
+          // Typing replaces the label that the search opened with.
+          selectTextOnFocus={text !== "" && text === label.trim()}
         />
       </View>
       <CategoryChips chosen={query ? undefined : category} onChoose={browse} />

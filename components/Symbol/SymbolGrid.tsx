@@ -31,6 +31,8 @@ export default function SymbolGrid({ choices, selectedId, onChoose }: Props) {
       data={choices}
       extraData={selectedId}
       numColumns={columns}
+      // Every tile off screen costs a keystroke another file to read.
+      drawDistance={20}
       // New results start at the top, rather than following a picture that moved.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

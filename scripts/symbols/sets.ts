@@ -1,4 +1,4 @@
-import type { Concept } from "@/core/symbols"
+import { splitId, type Concept } from "@/core/symbols"
 import { readJson, readText, SOURCES } from "./files"
 
 type Box = Partial<Record<"left" | "top" | "width" | "height", number>>
@@ -14,12 +14,6 @@ const COLOUR_SETS = [
   "streamline-emojis",
   "streamline-ultimate-color",
 ]
-
-/** An id is the set's name and the set's own key: "noto:dog", "openmoji:1F415". */
-export function splitId(symbolId: string) {
-  const [set = "", key = ""] = symbolId.split(":")
-  return { set, key }
-}
 
 export function styleOf(symbolId: string): Concept["style"] {
   const { set } = splitId(symbolId)

@@ -8,7 +8,7 @@ export const packedConcepts = () =>
 /** The files that ship, as `[name, shard]`. */
 export const packedShards = () =>
   readdirSync(OUTPUT)
-    .filter((file) => file.startsWith("shard"))
+    .filter((file) => /\d\.txt$/.test(file))
     .map((file): [string, Shard] => [
       file.replace(".txt", ""),
       readJson(`${OUTPUT}/${file}`),
