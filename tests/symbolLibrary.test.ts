@@ -103,7 +103,7 @@ describe("saved scenes hold ids", () => {
 describe("drawing on phones", () => {
   test("no drawing uses markup that react-native-svg leaves out", () => {
     const unsupported =
-      /<(?!\/|(svg|defs|g|use|clipPath|path|circle|ellipse|rect|line|polyline|polygon|linearGradient|radialGradient|stop)\b)|Gradient[^>]* href=| (style|class|filter|mask)=|currentColor/
+      /<(?!\/|(svg|defs|g|use|clipPath|path|circle|ellipse|rect|line|polyline|polygon|linearGradient|radialGradient|stop)\b)|Gradient[^>]* href=| (style|class|filter|mask)=|currentColor|>[^<]/
     const refused = ids.filter((id) => unsupported.test(drawings.get(id)!))
     expect(refused).toEqual([])
   })

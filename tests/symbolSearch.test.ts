@@ -1,7 +1,7 @@
 import { indexConcepts } from "@/core/symbolIndex"
 import { browseSymbols, findSymbols, openingSearch } from "@/core/symbolSearch"
 import { wordsOf } from "@/core/symbolWords"
-import fc from "fast-check"
+import * as fc from "fast-check"
 import earlyWords from "./fixtures/symbolEarlyWords.json"
 import { packedConcepts } from "./support/symbols"
 

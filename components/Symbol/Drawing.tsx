@@ -11,6 +11,11 @@ export default function Drawing({ svg, size }: DrawingProps) {
   const own = useId()
   const markup = svg
     .replace(/ id="|href="#|url\(#/g, (start) => start + own)
-    .replace("<svg", `<svg display="block" width="${size}" height="${size}"`)
-  return <div dangerouslySetInnerHTML={{ __html: markup }} />
+    .replace("<svg", '<svg display="block"')
+  return (
+    <div
+      style={{ width: size, height: size, contain: "strict" }}
+      dangerouslySetInnerHTML={{ __html: markup }}
+    />
+  )
 }

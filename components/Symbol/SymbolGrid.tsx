@@ -3,6 +3,7 @@ import { SPACE } from "@/utils/theme"
 import { FlashList, type FlashListRef } from "@shopify/flash-list"
 import { useLayoutEffect, useRef } from "react"
 import { StyleSheet, useWindowDimensions } from "react-native"
+import GridKeys from "./GridKeys"
 import SymbolTile from "./SymbolTile"
 
 const TILE_WIDTH = 92
@@ -25,26 +26,34 @@ export default function SymbolGrid({ choices, selectedId, onChoose }: Props) {
   }, [choices])
 
   return (
-    <FlashList
-      ref={list}
-      testID="symbol-grid"
-      data={choices}
-      extraData={selectedId}
-      numColumns={columns}
-      // Every tile off screen costs a keystroke another file to read.
-      drawDistance={20}
-      // New results start at the top, rather than following a picture that moved.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.grid}
-      renderItem={({ item }) => (
-        <SymbolTile
-          choice={item}
-          selected={item.id === selectedId}
-          onChoose={onChoose}
-        />
-      )}
-    />
+    <GridKeys
+      columns={columns}
+      count={choices.length}
+      reveal={(index) =>
+        list.current?.scrollToIndex({ index, viewPosition: 0.5 })
+      }
+    >
+      <FlashList
+        ref={list}
+        data={choices}
+        extraData={selectedId}
+        numColumns={columns}
+        // Every tile off screen costs a keystroke another file to read.
+        drawDistance={20}
+        // New results start at the top, rather than following a picture that moved.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.grid}
+        renderItem={({ item, index }) => (
+          <SymbolTile
+            position={index}
+            choice={item}
+            selected={item.id === selectedId}
+            onChoose={onChoose}
+          />
+        )}
+      />
+    </GridKeys>
   )
 }
 

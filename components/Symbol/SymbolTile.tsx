@@ -8,15 +8,18 @@ import SymbolImage from "./SymbolImage"
 const PICTURE = 72
 
 interface Props {
+  position: number
   choice: SymbolChoice
   selected: boolean
   onChoose: (symbolId: string) => void
 }
 
-export default function SymbolTile({ choice, selected, onChoose }: Props) {
+export default function SymbolTile(props: Props) {
+  const { position, choice, selected, onChoose } = props
   const colors = useColors()
   return (
     <Tappable
+      id={String(position)}
       testID="symbol-result"
       aria-label={choice.name}
       // Browsers allow no selected state on a button; phones know no other.

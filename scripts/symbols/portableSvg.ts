@@ -23,7 +23,8 @@ function inlineGradients(svg: string) {
 
 /** Rewrites an SVG so that browsers and react-native-svg draw it alike. */
 export const portableSvg = (svg: string) =>
-  inlineGradients(svg.trim().replace(/>\s+</g, "><"))
+  // Stray text between tags, which browsers ignore, is an error on phones.
+  inlineGradients(svg.trim().replace(/>[^<]+</g, "><"))
     .replaceAll("currentColor", INK)
     // react-native-svg reads a gradient offset of ".5" as 0.
     .replaceAll(' offset=".', ' offset="0.')

@@ -1,3 +1,4 @@
+import "@shopify/flash-list/jestSetup"
 import { SYMBOL_FILES } from "@/assets/symbols/generated/files"
 import SymbolChooser from "@/components/Symbol/SymbolChooser"
 import SymbolImage from "@/components/Symbol/SymbolImage"
@@ -47,7 +48,6 @@ jest.mock("expo-file-system", () => ({
     },
   })),
 }))
-require("@shopify/flash-list/jestSetup")
 for (const name of Object.keys(SYMBOL_FILES))
   jest.doMock(`@/${OUTPUT}/${name}.txt`, () => name)
 
