@@ -1,0 +1,82 @@
+import loadLater from "@/components/loadLater"
+import Notices from "@/components/Notices"
+import { sweepOrphanFiles } from "@/stores/media"
+import { recallPlace, rememberPlace } from "@/stores/place"
+import { useColors } from "@/utils/theme"
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
+import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import { StatusBar } from "expo-status-bar"
+import { useEffect, useState } from "react"
+import { SafeAreaProvider } from "react-native-safe-area-context"
+import { guardScreen, rootNavigation } from "./guardScreen"
+import type { StackRoutes } from "./routes"
+import Tabs from "./Tabs"
+
+const NewSceneScreen = loadLater(() => import("./NewSceneScreen"))
+const EditorScreen = loadLater(() => import("./EditorScreen"))
+const PlayerScreen = loadLater(() => import("./PlayerScreen"))
+const CreditsScreen = loadLater(() => import("./CreditsScreen"))
+const PrivacyScreen = loadLater(() => import("./PrivacyScreen"))
+
+const Stack = createNativeStackNavigator<StackRoutes>()
+
+/** Long enough for the first screen to be drawn and touched. */
+const SETTLE_MS = 250
+
+/** Work that can wait. None of it failing stops the app. */
+const afterFirstScreen = () =>
+  Promise.allSettled([
+    PlayerScreen.preload(),
+    NewSceneScreen.preload(),
+    EditorScreen.preload(),
+    sweepOrphanFiles(),
+  ])
+
+export default function App() {
+  const colors = useColors()
+  const [initialState] = useState(() => ({
+    routes: [{ name: "Tabs" }, ...recallPlace()],
+  }))
+  useEffect(() => {
+    const timer = setTimeout(afterFirstScreen, SETTLE_MS)
+    return () => clearTimeout(timer)
+  }, [])
+
+  return (
+    <SafeAreaProvider>
+      <StatusBar />
+      <NavigationContainer
+        ref={rootNavigation}
+        initialState={initialState}
+        onStateChange={(state) => rememberPlace(state?.routes ?? [])}
+        documentTitle={{ enabled: false }}
+        theme={{
+          ...DefaultTheme,
+          colors: { ...DefaultTheme.colors, background: colors.surface },
+        }}
+      >
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={guardScreen}
+        >
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="NewScene" component={NewSceneScreen} />
+          <Stack.Screen
+            name="Editor"
+            component={EditorScreen}
+            // An edge swipe would fight with drawing.
+            options={{ gestureEnabled: false }}
+          />
+          <Stack.Screen
+            name="Player"
+            component={PlayerScreen}
+            options={{ gestureEnabled: false, animation: "none" }}
+          />
+          <Stack.Screen name="Credits" component={CreditsScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>
+      <Notices />
+    </SafeAreaProvider>
+  )
+}

@@ -1,0 +1,85 @@
+import { clamp } from "@/core/geometry"
+import type { SceneDocument } from "@/core/scene"
+import { COLUMN_WIDTH, SPACE } from "@/utils/theme"
+import ChevronLeft from "lucide-react-native/icons/chevron-left"
+import ChevronRight from "lucide-react-native/icons/chevron-right"
+import { useRef, useState, type ComponentRef, type ReactNode } from "react"
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
+import AppText from "../AppText"
+import Button from "../Button"
+import useLayoutSize from "../useLayoutSize"
+
+interface Props {
+  documents: SceneDocument[]
+  renderPage: (document: SceneDocument, photoHeight: number) => ReactNode
+}
+
+export default function FlipBook({ documents, renderPage }: Props) {
+  const screen = useWindowDimensions()
+  const [size, onLayout] = useLayoutSize()
+  const [scrolledTo, setScrolledTo] = useState(0)
+  const pages = useRef<ComponentRef<typeof ScrollView>>(null)
+
+  const width = size?.width ?? Math.min(COLUMN_WIDTH, screen.width)
+  const last = documents.length - 1
+  const page = clamp(scrolledTo, 0, last)
+  const photoHeight = Math.min(width * 0.75, screen.height * 0.45)
+  const turnTo = (to: number) => pages.current?.scrollTo({ x: to * width })
+
+  return (
+    <View style={styles.book} onLayout={onLayout}>
+      <ScrollView
+        ref={pages}
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) =>
+          setScrolledTo(Math.round(nativeEvent.contentOffset.x / width))
+        }
+      >
+        {documents.map((document) => (
+          <View key={document.scene.id} style={{ width }}>
+            {renderPage(document, photoHeight)}
+          </View>
+        ))}
+      </ScrollView>
+      {last > 0 && (
+        <View style={styles.turner}>
+          <Button
+            label="Previous scene"
+            icon={ChevronLeft}
+            layout="icon"
+            disabled={page === 0}
+            onPress={() => turnTo(page - 1)}
+          />
+          <AppText aria-live="polite">
+            {page + 1} of {documents.length}
+          </AppText>
+          <Button
+            label="Next scene"
+            icon={ChevronRight}
+            layout="icon"
+            disabled={page === last}
+            onPress={() => turnTo(page + 1)}
+          />
+        </View>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  book: {
+    width: "100%",
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: "center",
+    gap: SPACE.md,
+  },
+  turner: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACE.xl,
+  },
+})

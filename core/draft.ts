@@ -1,0 +1,17 @@
+import { array, boolean, object, string, type InferType } from "yup"
+import { mediaAssetSchema } from "./media"
+import { hotspotSchema, type SceneDocument } from "./scene"
+
+/** What the Hotspot Sheet holds until Save. Its label may not be valid yet. */
+export const draftSchema = object({
+  isNew: boolean().required(),
+  hotspot: hotspotSchema.shape({ label: string().defined() }).required(),
+  /** Recordings and videos made in this sheet. */
+  newMedia: array(mediaAssetSchema.required()).required(),
+})
+export type HotspotDraft = InferType<typeof draftSchema>
+
+export const draftMedia = (draft: HotspotDraft, { media }: SceneDocument) => [
+  ...draft.newMedia,
+  ...media,
+]

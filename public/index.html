@@ -1,0 +1,42 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      @font-face {
+        font-family: AtkinsonHyperlegibleNext-Regular;
+        src: url(/fonts/AtkinsonHyperlegibleNext-Regular.ttf);
+        font-display: swap;
+      }
+      @font-face {
+        font-family: AtkinsonHyperlegibleNext-Bold;
+        src: url(/fonts/AtkinsonHyperlegibleNext-Bold.ttf);
+        font-weight: 100 900;
+        font-display: swap;
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        overscroll-behavior: none;
+      }
+      body {
+        overflow: hidden;
+        background: light-dark(#faf7f2, #171512);
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
