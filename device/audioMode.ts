@@ -1,0 +1,4 @@
+/** Browsers choose the audio route themselves. */
+export async function setAudioMode(
+  _mode: "playback" | "recording",
+): Promise<void> {}
