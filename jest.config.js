@@ -14,5 +14,16 @@ const phone = (platform) => ({
 })
 module.exports = {
   testTimeout: 60000,
-  projects: [phone("ios"), phone("android")],
+  projects: [
+    {
+      displayName: "node",
+      testEnvironment: "node",
+      testMatch: ["<rootDir>/tests/**/*.test.ts"],
+      testPathIgnorePatterns: ["<rootDir>/tests/native/"],
+      setupFiles: ["<rootDir>/tests/seed.ts"],
+      moduleNameMapper: alias,
+    },
+    phone("ios"),
+    phone("android"),
+  ],
 }
