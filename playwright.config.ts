@@ -16,6 +16,8 @@ export default defineConfig({
     baseURL: origin,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // Keeping the whole app offline would slow every test; the few about it opt in.
+    serviceWorkers: "block",
     permissions: ["camera", "microphone"],
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_FLAGS },
   },

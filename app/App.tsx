@@ -1,5 +1,6 @@
 import loadLater from "@/components/loadLater"
 import Notices from "@/components/Notices"
+import { keepAppOffline } from "@/device/offline"
 import { sweepOrphanFiles } from "@/stores/media"
 import { recallPlace, rememberPlace } from "@/stores/place"
 import { useColors } from "@/utils/theme"
@@ -30,6 +31,7 @@ const afterFirstScreen = () =>
     NewSceneScreen.preload(),
     EditorScreen.preload(),
     sweepOrphanFiles(),
+    keepAppOffline(),
   ])
 
 export default function App() {

@@ -3,6 +3,7 @@ import Button from "@/components/Button"
 import Chip from "@/components/Chip"
 import EmptySlot from "@/components/Scene/EmptySlot"
 import FlipBook from "@/components/Scene/FlipBook"
+import InstallAdvice from "@/components/Scene/InstallAdvice"
 import OwnSceneControls from "@/components/Scene/OwnSceneControls"
 import SceneCard from "@/components/Scene/SceneCard"
 import SceneGrid from "@/components/Scene/SceneGrid"
@@ -102,6 +103,7 @@ export default function ScenesScreen({ navigation }: TabProps) {
             {SCENE_LIMIT_NOTE}
           </AppText>
         )}
+        {own.length > 0 && <InstallAdvice />}
       </View>
     </Screen>
   )
