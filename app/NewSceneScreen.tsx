@@ -1,10 +1,39 @@
-import Screen from "@/components/Screen"
+import Button from "@/components/Button"
+import PhotoIntake from "@/components/Capture/PhotoIntake"
+import useSceneName from "@/components/Scene/useSceneName"
+import { createScene, waitingPhotoRecord } from "@/stores/photoIntake"
+import { attempt } from "@/utils/notices"
+import Check from "lucide-react-native/icons/check"
 import type { StackProps } from "./routes"
 
-export default function NewSceneScreen({ navigation }: StackProps<"NewScene">) {
+export default function NewSceneScreen({
+  navigation,
+  route,
+}: StackProps<"NewScene">) {
+  const { nameField, submit } = useSceneName("My scene", (name) =>
+    attempt(() => {
+      const prepared = waitingPhotoRecord.get()
+      if (prepared)
+        navigation.replace("Editor", { sceneId: createScene(name, prepared) })
+    }),
+  )
   return (
-    <Screen title="NewScene" onBack={navigation.goBack}>
-      {null}
-    </Screen>
+    <PhotoIntake
+      title="New scene"
+      opening={route.params}
+      onBack={navigation.goBack}
+      renderFinish={(_, busy) => (
+        <>
+          {nameField}
+          <Button
+            label="Create scene"
+            icon={Check}
+            look="primary"
+            disabled={busy}
+            onPress={submit}
+          />
+        </>
+      )}
+    />
   )
 }

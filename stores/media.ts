@@ -18,14 +18,15 @@ export function mediaUri(fileName: string): Promise<string | null> {
 }
 
 /** Undefined while looking, null when the file is gone. */
-export function useMediaUri(fileName: string) {
+export function useMediaUri(fileName: string | undefined) {
   const [found, setFound] = useState<{ fileName: string; uri: string | null }>()
   useEffect(() => {
+    if (!fileName) return
     let wanted = true
     void mediaUri(fileName).then((uri) => wanted && setFound({ fileName, uri }))
     return () => void (wanted = false)
   }, [fileName])
-  return found?.fileName === fileName ? found.uri : undefined
+  return found?.fileName === fileName ? found?.uri : undefined
 }
 
 export interface NewFile {

@@ -1,0 +1,84 @@
+import { CLIP_LIMIT_MS, LOW_STORAGE_BYTES, megabytes } from "@/core/limits"
+import { clockTime } from "@/core/text"
+import { mediaFiles } from "@/device/mediaFiles"
+import type { PickedFile } from "@/device/picker"
+import { useEffect, useRef, useState } from "react"
+import { AppState } from "react-native"
+import AppText from "../AppText"
+import Button from "../Button"
+import Note from "../Note"
+import Screen from "../Screen"
+import VideoCamera, { type Filming } from "./VideoCamera"
+import Viewfinder from "./Viewfinder"
+
+interface Props {
+  onFilmed: (video: PickedFile) => void
+  onFailure: (error: unknown) => void
+  onBack: () => void
+}
+
+export default function FilmScreen({ onFilmed, onFailure, onBack }: Props) {
+  const camera = useRef<Filming>(null)
+  const [phase, setPhase] = useState<"opening" | "ready" | "filming">("opening")
+  const [elapsedMs, setElapsedMs] = useState(0)
+  const [freeBytes, setFreeBytes] = useState(Infinity)
+  const isFilming = phase === "filming"
+  const stop = () => camera.current?.stop()
+
+  useEffect(() => void mediaFiles.freeBytes().then(setFreeBytes), [])
+  useEffect(() => {
+    if (!isFilming) return
+    const startedAt = performance.now()
+    const timer = setInterval(() => {
+      const elapsed = performance.now() - startedAt
+      setElapsedMs(elapsed)
+      if (
+        elapsed >= CLIP_LIMIT_MS - 200 ||
+        AppState.currentState === "background"
+      )
+        camera.current?.stop()
+    }, 200)
+    return () => clearInterval(timer)
+  }, [isFilming])
+
+  function start() {
+    setPhase("filming")
+    camera.current?.record().then(onFilmed, onFailure)
+  }
+
+  return (
+    // Going back while filming keeps what was filmed.
+    <Screen title="New video" onBack={isFilming ? stop : onBack}>
+      {freeBytes < LOW_STORAGE_BYTES && (
+        <Note
+          problem
+          message={`Storage is low: ${megabytes(freeBytes)} MB free`}
+          advice="The video may not fit. Keep it short, or free some space first."
+        />
+      )}
+      <AppText>
+        {clockTime(elapsedMs)} of {clockTime(CLIP_LIMIT_MS)}
+      </AppText>
+      <Viewfinder
+        canSwitch={phase === "ready"}
+        renderCamera={(facing) => (
+          <VideoCamera
+            ref={camera}
+            facing={facing}
+            onFailure={onFailure}
+            onReady={() =>
+              setPhase((now) => (now === "opening" ? "ready" : now))
+            }
+          />
+        )}
+      >
+        <Button
+          label={isFilming ? "Stop" : "Record"}
+          look={isFilming ? "danger" : "primary"}
+          disabled={phase === "opening"}
+          onPress={isFilming ? stop : start}
+        />
+      </Viewfinder>
+    </Screen>
+  )
+}

@@ -1,0 +1,146 @@
+import { asRefusal, type Refusal } from "@/core/refusal"
+import type { PickedFile } from "@/device/picker"
+import {
+  rotatePhoto,
+  takeInPhoto,
+  waitingPhotoRecord,
+  type PreparedPhoto,
+} from "@/stores/photoIntake"
+import { useRecord } from "@/stores/records"
+import { attempt } from "@/utils/notices"
+import { SPACE, useColors } from "@/utils/theme"
+import { Camera } from "expo-camera"
+import RefreshCw from "lucide-react-native/icons/refresh-cw"
+import RotateCw from "lucide-react-native/icons/rotate-cw"
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react"
+import { ActivityIndicator, StyleSheet, View } from "react-native"
+import AppText from "../AppText"
+import Button from "../Button"
+import MediaImage from "../MediaImage"
+import Note from "../Note"
+import PhotoSources from "../Scene/PhotoSources"
+import Screen from "../Screen"
+import AccessOff from "./AccessOff"
+import PhotoCamera from "./PhotoCamera"
+
+interface Props {
+  title: string
+  /** A source that the builder has already chosen. */
+  opening?: { camera?: boolean; picked?: PickedFile }
+  onBack: () => void
+  /** The last step, under the prepared photo. */
+  renderFinish: (prepared: PreparedPhoto, busy: boolean) => ReactNode
+}
+
+/** From camera or library to an upright photo, for a new scene or a replacement. */
+export default function PhotoIntake({
+  title,
+  opening,
+  onBack,
+  renderFinish,
+}: Props) {
+  const colors = useColors()
+  const prepared = useRecord(waitingPhotoRecord, (photo) => photo)
+  const [step, setStep] = useState<
+    "review" | "choose" | "refused" | "camera" | "busy" | "turning"
+  >(opening?.camera || opening?.picked ? "busy" : "review")
+  const [problem, setProblem] = useState<Refusal>()
+
+  function settle(error?: unknown) {
+    setProblem(error === undefined ? undefined : asRefusal(error))
+    setStep("review")
+  }
+  const prepare = (file: { uri: string }) =>
+    takeInPhoto(file).then(() => settle(), settle)
+  const openCamera = () =>
+    Camera.requestCameraPermissionsAsync().then(
+      ({ granted }) => setStep(granted ? "camera" : "refused"),
+      settle,
+    )
+  function takeIn(file: { uri: string }) {
+    setStep("busy")
+    void prepare(file)
+  }
+
+  const begin = useEffectEvent(() => {
+    if (opening?.picked) void prepare(opening.picked)
+    else if (opening?.camera) void openCamera()
+  })
+  useEffect(() => begin(), [])
+
+  function leave() {
+    attempt(() => waitingPhotoRecord.set(null))
+    onBack()
+  }
+
+  return (
+    <Screen title={title} onBack={leave}>
+      {problem && (
+        <Note problem message={problem.message} advice={problem.advice} />
+      )}
+      {step === "refused" && <AccessOff to="Camera" />}
+      {step === "busy" ?
+        <View style={styles.waiting}>
+          <ActivityIndicator
+            aria-label="Working"
+            size="large"
+            color={colors.primary}
+          />
+          <AppText>Getting the photo ready…</AppText>
+        </View>
+      : step === "camera" ?
+        <PhotoCamera onTaken={takeIn} onFailure={settle} />
+      : prepared && (step === "review" || step === "turning") ?
+        <>
+          <View style={styles.photo}>
+            <MediaImage
+              fileName={prepared.photo.photoUri}
+              contentFit="contain"
+            />
+          </View>
+          <View style={styles.row}>
+            <Button
+              label="Retake"
+              icon={RefreshCw}
+              style={styles.half}
+              disabled={step === "turning"}
+              onPress={() =>
+                opening?.camera ? openCamera() : setStep("choose")
+              }
+            />
+            <Button
+              label="Rotate"
+              icon={RotateCw}
+              style={styles.half}
+              disabled={step === "turning"}
+              onPress={() => {
+                setStep("turning")
+                rotatePhoto(prepared).then(() => settle(), settle)
+              }}
+            />
+          </View>
+          {renderFinish(prepared, step === "turning")}
+        </>
+      : <>
+          <AppText tone="onSurfaceVariant">
+            Choose a moment that matters: familiar people doing something
+            together work best.
+          </AppText>
+          <PhotoSources onCamera={openCamera} onPicked={takeIn} />
+        </>
+      }
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  waiting: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACE.lg,
+  },
+  photo: { flex: 1, minHeight: 120 },
+  row: { flexDirection: "row", gap: SPACE.sm },
+  half: { flex: 1 },
+})

@@ -1,0 +1,7 @@
+import { Refusal } from "@/core/refusal"
+
+export const cameraFailed = () =>
+  new Refusal(
+    "The camera could not be used",
+    "Check that no other app is using it, or import a file instead.",
+  )

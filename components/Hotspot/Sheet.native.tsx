@@ -1,0 +1,60 @@
+import { CORNER, useColors } from "@/utils/theme"
+import { TrueSheet } from "@lodev09/react-native-true-sheet"
+import { useEffect, useEffectEvent, useRef, type ComponentRef } from "react"
+import {
+  BackHandler,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from "react-native"
+import type { SheetProps } from "./Sheet"
+import { SHEET_SHARE, SHEET_WIDTH, sheetStyles } from "./sheetLayout"
+
+export default function Sheet({
+  label,
+  beside,
+  footer,
+  onDismiss,
+  children,
+}: SheetProps) {
+  const colors = useColors()
+  const { height } = useWindowDimensions()
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null)
+  const dismiss = useEffectEvent(onDismiss)
+  useEffect(() => {
+    const back = BackHandler.addEventListener("hardwareBackPress", () => {
+      dismiss()
+      return true
+    })
+    return () => back.remove()
+  }, [])
+  return (
+    // The sheet floats over the app, so this view keeps the photo clear of it.
+    <View
+      style={beside ? { width: SHEET_WIDTH } : { height: height * SHEET_SHARE }}
+    >
+      <TrueSheet
+        aria-label={label}
+        initialDetentIndex={0}
+        detents={beside ? [1] : [SHEET_SHARE, 1]}
+        placement={beside ? "trailing" : "automatic"}
+        maxContentWidth={beside ? SHEET_WIDTH : undefined}
+        dimmed={false}
+        dismissible={false}
+        onDismissAttempt={onDismiss}
+        cornerRadius={CORNER.sheet}
+        backgroundColor={colors.surfaceContainer}
+        scrollableRef={scroller}
+        footer={footer}
+      >
+        <ScrollView
+          ref={scroller}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={sheetStyles.content}
+        >
+          {children}
+        </ScrollView>
+      </TrueSheet>
+    </View>
+  )
+}

@@ -1,0 +1,104 @@
+import { checkPhoto, notAPhoto, shrunkTo } from "@/core/intake"
+import { PHOTO_EDGE, THUMBNAIL_EDGE } from "@/core/limits"
+import { mediaAssetSchema, type MediaAsset } from "@/core/media"
+import { Refusal } from "@/core/refusal"
+import { sceneSchema } from "@/core/scene"
+import type { ScenePhoto } from "@/core/sceneEdits"
+import { newId } from "@/device/ids"
+import { mediaFiles } from "@/device/mediaFiles"
+import { openPhoto } from "@/device/photoCodec"
+import { array, object } from "yup"
+import { keepFiles, mediaUri } from "./media"
+import { openRecord, saveTogether } from "./records"
+import { sceneActions } from "./scenes"
+
+export interface PreparedPhoto {
+  photo: ScenePhoto
+  media: MediaAsset[]
+}
+
+/** The photo that waits for "Create scene". Stored, because the moment may not come again. */
+export const waitingPhotoRecord = openRecord<PreparedPhoto | null>({
+  key: "waiting-photo",
+  version: 1,
+  schema: object({
+    photo: sceneSchema
+      .pick(["photoUri", "thumbnailUri", "photoWidth", "photoHeight"])
+      .required(),
+    media: array(mediaAssetSchema.required()).required(),
+  }).nullable(),
+  initial: null,
+})
+
+async function prepare(uri: string, turn: boolean) {
+  const source = await openPhoto(uri).catch((error) => {
+    throw error instanceof Refusal ? error : notAPhoto()
+  })
+  const save = (edge: number) => source.saveJpeg(shrunkTo(source, edge), turn)
+  const [full, small] = await Promise.all([
+    save(PHOTO_EDGE),
+    save(THUMBNAIL_EDGE),
+  ]).finally(source.release)
+  await keepFiles(
+    [
+      { uri: full.uri, extension: "jpg" },
+      { uri: small.uri, extension: "jpg" },
+    ],
+    (media) =>
+      waitingPhotoRecord.set({
+        media,
+        photo: {
+          photoUri: media[0].localUri,
+          thumbnailUri: media[1].localUri,
+          photoWidth: full.width,
+          photoHeight: full.height,
+        },
+      }),
+  ).finally(() =>
+    [full, small].forEach((file) => mediaFiles.discardSource(file.uri)),
+  )
+}
+
+export async function takeInPhoto({
+  uri,
+  pixels,
+}: {
+  uri: string
+  pixels?: number
+}) {
+  try {
+    checkPhoto(await mediaFiles.sourceSize(uri), pixels)
+    await prepare(uri, false)
+  } finally {
+    mediaFiles.discardSource(uri)
+  }
+}
+
+export async function rotatePhoto({ photo }: PreparedPhoto) {
+  const uri = await mediaUri(photo.photoUri)
+  if (!uri) throw notAPhoto()
+  await prepare(uri, true)
+}
+
+export function createScene(name: string, { photo, media }: PreparedPhoto) {
+  const id = newId()
+  const now = new Date().toISOString()
+  saveTogether(() => {
+    sceneActions.add({
+      editId: id,
+      scene: {
+        ...photo,
+        id,
+        name,
+        isLibrary: false,
+        createdAt: now,
+        updatedAt: now,
+        syncState: "local",
+      },
+      hotspots: [],
+      media,
+    })
+    waitingPhotoRecord.set(null)
+  })
+  return id
+}
