@@ -1,10 +1,20 @@
-import Screen from "@/components/Screen"
+import ScenePlayer from "@/components/Player/ScenePlayer"
+import { lockScreen } from "@/device/lock"
+import { stayAwake } from "@/device/stayAwake"
+import { StatusBar } from "expo-status-bar"
+import { useEffect } from "react"
 import type { StackProps } from "./routes"
 
-export default function PlayerScreen({ navigation }: StackProps<"Player">) {
+export default function PlayerScreen({
+  navigation,
+  route,
+}: StackProps<"Player">) {
+  useEffect(() => lockScreen(), [])
+  useEffect(() => stayAwake(), [])
   return (
-    <Screen title="Player" onBack={navigation.goBack}>
-      {null}
-    </Screen>
+    <>
+      <StatusBar hidden />
+      <ScenePlayer sceneId={route.params.sceneId} onExit={navigation.goBack} />
+    </>
   )
 }

@@ -1,0 +1,26 @@
+import type { GestureResponderEvent, ViewProps } from "react-native"
+import type * as web from "./touch"
+
+const eachFinger =
+  (report: (finger: web.Finger) => void) =>
+  ({ nativeEvent }: GestureResponderEvent) => {
+    for (const { identifier, pageX, pageY } of nativeEvent.changedTouches)
+      report({ id: Number(identifier), left: pageX, top: pageY })
+  }
+
+export const fingerProps: typeof web.fingerProps = (listener) =>
+  ({
+    onTouchStart: eachFinger(listener.onDown),
+    onTouchMove: eachFinger(listener.onMove),
+    onTouchEnd: eachFinger(listener.onUp),
+    onTouchCancel: eachFinger(listener.onCancel),
+  }) satisfies ViewProps
+
+// iOS reports an assistive press as a tap, and Android as an action.
+export const assistiveProps: typeof web.assistiveProps = (onActivate) =>
+  ({
+    accessible: true,
+    onAccessibilityTap: onActivate,
+    accessibilityActions: [{ name: "activate" }],
+    onAccessibilityAction: onActivate,
+  }) satisfies ViewProps

@@ -1,0 +1,51 @@
+import type { ScreenPoint } from "@/core/geometry"
+import type { PointerEvent, SyntheticEvent, UIEvent } from "react"
+
+export interface Finger extends ScreenPoint {
+  id: number
+}
+export type FingerListener = Record<
+  "onDown" | "onMove" | "onUp" | "onCancel",
+  (finger: Finger) => void
+>
+
+// Some screen readers send a touch and a click together, for one activation.
+let justLifted = false
+
+const fingerOf = ({ pointerId, clientX, clientY }: PointerEvent) => ({
+  id: pointerId,
+  left: clientX,
+  top: clientY,
+})
+
+const prevent = (event: SyntheticEvent) => {
+  if (event.cancelable) event.preventDefault()
+}
+
+/** Props that make a full-screen view report every finger, with no delay. */
+export const fingerProps = (listener: FingerListener): object => ({
+  onPointerDown(event: PointerEvent) {
+    listener.onDown(fingerOf(event))
+    // Otherwise a video that opens under the mouse would take its release.
+    if (event.isTrusted && event.pointerType === "mouse" && event.buttons)
+      event.currentTarget.setPointerCapture(event.pointerId)
+  },
+  onPointerMove: (event: PointerEvent) => listener.onMove(fingerOf(event)),
+  onPointerUp(event: PointerEvent) {
+    justLifted = true
+    setTimeout(() => (justLifted = false))
+    listener.onUp(fingerOf(event))
+  },
+  onPointerCancel: (event: PointerEvent) => listener.onCancel(fingerOf(event)),
+  // No click may follow, on whatever the touch has opened.
+  onTouchEnd: prevent,
+  // No control may take the focus, or a later key would press it.
+  onMouseDown: prevent,
+})
+
+/** Props that let a screen reader or the system's switch scanning press a view. Fingers do not. */
+export const assistiveProps = (onActivate: () => void): object => ({
+  onClick({ detail }: UIEvent) {
+    if (detail === 0 && !justLifted) onActivate()
+  },
+})
