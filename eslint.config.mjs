@@ -28,6 +28,7 @@ export default defineConfig([
   globalIgnores([
     "dist",
     "dist-native",
+    "dist-server",
     "ios",
     "android",
     ".expo",
