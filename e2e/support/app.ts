@@ -1,5 +1,5 @@
 import { AxeBuilder } from "@axe-core/playwright"
-import { test as base, expect } from "@playwright/test"
+import { test as base, expect, type Page } from "@playwright/test"
 import { listenToOutput } from "./hearing"
 
 export const PHONE = { width: 390, height: 844 }
@@ -8,7 +8,7 @@ export const TABLET = { width: 1180, height: 820 }
 /** Every test hears the app's audio output, and fails on an uncaught error. */
 export const test = base.extend({
   context: async ({ context }, run) => {
-    const errors = []
+    const errors: unknown[] = []
     context.on("weberror", (error) => errors.push(error.error().stack))
     await context.addInitScript(listenToOutput)
     await run(context)
@@ -18,39 +18,43 @@ export const test = base.extend({
 export { expect }
 
 /** A button, option or tab, by its accessible name. */
-export const control = (page, name) =>
-  ["radio", "tab", "switch"].reduce(
+export const control = (page: Page, name: string) =>
+  (["radio", "tab", "switch"] as const).reduce(
     (found, role) => found.or(page.getByRole(role, { name, exact: true })),
     page.getByRole("button", { name, exact: true }),
   )
 
-export const press = (page, name) => control(page, name).click()
+export const press = (page: Page, name: string) => control(page, name).click()
 
 /** The place on screen of a point given as fractions of the photo. */
-export async function onPhoto(page, x, y) {
+export async function onPhoto(page: Page, x: number, y: number) {
   const box = await page
     .getByTestId("scene-photo")
     .filter({ visible: true })
     .boundingBox()
+  if (!box) throw new Error("No scene photo is showing")
   return { x: box.x + x * box.width, y: box.y + y * box.height }
 }
 
-export async function tapPhoto(page, x, y) {
+export async function tapPhoto(page: Page, x: number, y: number) {
   const point = await onPhoto(page, x, y)
   await page.touchscreen.tap(point.x, point.y)
 }
 
 /** Raw fingers: `send("touchStart", point, …)`, then "touchMove" and "touchEnd". */
-export async function fingers(page) {
+export async function fingers(page: Page) {
   const session = await page.context().newCDPSession(page)
-  return (type, ...points) =>
+  return (
+    type: "touchStart" | "touchMove" | "touchEnd" | "touchCancel",
+    ...points: { x: number; y: number }[]
+  ) =>
     session.send("Input.dispatchTouchEvent", {
       type,
       touchPoints: points.map((point, id) => ({ id, ...point })),
     })
 }
 
-export async function expectAccessible(page) {
+export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page }).analyze()
   const serious = violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")

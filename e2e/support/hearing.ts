@@ -1,13 +1,21 @@
+import type { Page } from "@playwright/test"
+
+declare global {
+  interface Window {
+    output: { sounds: number[]; pitch: number | null }
+  }
+}
+
 /** Runs in the page. Taps whatever reaches the speakers, and notes the pitch of each sound. */
 export function listenToOutput() {
   window.output = { sounds: [], pitch: null }
   const taps = new Map()
-  const { connect } = AudioNode.prototype
+  const connect = AudioNode.prototype.connect as (...to: unknown[]) => AudioNode
 
-  function watch(tap) {
+  function watch(tap: AnalyserNode) {
     const samples = new Float32Array(tap.fftSize)
     const spectrum = new Float32Array(tap.frequencyBinCount)
-    let previous = null
+    let previous: number | null = null
     setInterval(() => {
       tap.getFloatTimeDomainData(samples)
       tap.getFloatFrequencyData(spectrum)
@@ -27,7 +35,11 @@ export function listenToOutput() {
     return tap
   }
 
-  AudioNode.prototype.connect = function (target, ...rest) {
+  AudioNode.prototype.connect = function (
+    this: AudioNode,
+    target: unknown,
+    ...rest: unknown[]
+  ) {
     const { context } = this
     if (target === context.destination && context instanceof AudioContext) {
       if (!taps.has(context))
@@ -42,7 +54,7 @@ export function listenToOutput() {
 }
 
 /** The pitch, to the nearest 100 Hz, of each sound so far. */
-export const heard = (page) => page.evaluate(() => window.output.sounds)
+export const heard = (page: Page) => page.evaluate(() => window.output.sounds)
 
 /** The pitch that is sounding now, or null in silence. */
-export const sounding = (page) => page.evaluate(() => window.output.pitch)
+export const sounding = (page: Page) => page.evaluate(() => window.output.pitch)

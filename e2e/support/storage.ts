@@ -1,25 +1,36 @@
-import { sceneFixture } from "../../tests/support/scenes"
+import type { Page } from "@playwright/test"
+import { sceneFixture, type FixtureFile } from "../../tests/support/scenes"
 
-const recordKey = (key) => `mmkv.default\\${key}`
+declare global {
+  interface Window {
+    read: File
+  }
+}
 
-export const storedRecord = (page, key) =>
+const recordKey = (key: string) => `mmkv.default\\${key}`
+
+export const storedRecord = (page: Page, key: string) =>
   page.evaluate(
-    (name) => JSON.parse(localStorage.getItem(name))?.data,
+    (name) => JSON.parse(localStorage.getItem(name) ?? "null")?.data,
     recordKey(key),
   )
 
-export const storedScene = async (page) =>
+export const storedScene = async (page: Page) =>
   (await storedRecord(page, "scenes"))?.[0]
 
-export const storeRecordText = (page, key, text) =>
-  page.evaluate(
-    (entry) => localStorage.setItem(...entry),
-    [recordKey(key), text],
-  )
+export const storeRecordText = (page: Page, key: string, text: string) =>
+  page.evaluate((entry) => localStorage.setItem(...entry), [
+    recordKey(key),
+    text,
+  ] as [string, string])
 
 /** Runs `use(store, argument)` in the page, on the app's real media store. */
-export const withMediaStore = (page, use, argument = null) =>
-  page.evaluate(`new Promise((resolve, reject) => {
+export const withMediaStore = <Result, Argument>(
+  page: Page,
+  use: (store: IDBObjectStore, argument: Argument) => IDBRequest<Result> | void,
+  argument?: Argument,
+) =>
+  page.evaluate<Result>(`new Promise((resolve, reject) => {
     const opening = indexedDB.open("media")
     opening.onupgradeneeded = () => opening.result.createObjectStore("files")
     opening.onsuccess = () => {
@@ -30,13 +41,16 @@ export const withMediaStore = (page, use, argument = null) =>
     }
   })`)
 
-export const storedFiles = (page) =>
+export const storedFiles = (page: Page) =>
   withMediaStore(page, (store) => store.getAllKeys())
 
-export const removeStoredFile = (page, name) =>
+export const removeStoredFile = (page: Page, name: string) =>
   withMediaStore(page, (store, key) => store.delete(key), name)
 
-export const storeFile = (page, { name, type, bytes, lastModified }) =>
+export const storeFile = (
+  page: Page,
+  { name, type, bytes, lastModified }: FixtureFile,
+) =>
   withMediaStore(
     page,
     (store, { name, base64, ...options }) => {
@@ -46,27 +60,31 @@ export const storeFile = (page, { name, type, bytes, lastModified }) =>
     { name, type, lastModified, base64: bytes.toString("base64") },
   )
 
-export async function storedBytes(page, name) {
+export async function storedBytes(page: Page, name: string) {
   await withMediaStore(
     page,
     (store, key) => {
-      store.get(key).onsuccess = ({ target }) => (window.read = target.result)
+      const request = store.get(key)
+      request.onsuccess = () => (window.read = request.result)
     },
     name,
   )
   const dataUrl = await page.evaluate(
     () =>
-      new Promise((resolve) => {
+      new Promise<string>((resolve) => {
         const reader = new FileReader()
-        reader.onload = () => resolve(reader.result)
+        reader.onload = () => resolve(reader.result as string)
         reader.readAsDataURL(window.read)
       }),
   )
-  return Buffer.from(dataUrl.split(",")[1], "base64")
+  return Buffer.from(dataUrl.split(",")[1]!, "base64")
 }
 
 /** Opens the app holding one own scene; `sceneFixture` explains the options. */
-export async function openWithScene(page, options = {}) {
+export async function openWithScene(
+  page: Page,
+  options: Parameters<typeof sceneFixture>[0] = {},
+) {
   const { records, files, document } = sceneFixture(options)
   await page.goto("/favicon.ico")
   for (const file of files) await storeFile(page, file)

@@ -11,6 +11,10 @@ export function toneWav({ hertz = 400, seconds = 1, silence = 0 } = {}) {
       : 0.5 * Math.sin((2 * Math.PI * hertz * at) / sampleRate),
   )
   return Buffer.from(
-    toWav({ sampleRate, numberOfChannels: 1, getChannelData: () => samples }),
+    toWav({
+      sampleRate,
+      numberOfChannels: 1,
+      getChannelData: () => samples,
+    } as unknown as AudioBuffer),
   )
 }

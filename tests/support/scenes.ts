@@ -1,13 +1,32 @@
 import { randomUUID } from "node:crypto"
 import { readFileSync } from "node:fs"
-import { MEDIA_FORMATS } from "../../core/media"
-import { INITIAL_SETTINGS } from "../../core/settings"
+import {
+  MEDIA_FORMATS,
+  type MediaAsset,
+  type MediaExtension,
+} from "../../core/media"
+import type { Hotspot } from "../../core/scene"
+import { INITIAL_SETTINGS, type Settings } from "../../core/settings"
 import { toneWav } from "./media"
 
-/** The pitch of the fixture's hotspot at `index`: 400, 600, 800 Hz and so on. */
-export const pitchOf = (index) => 400 + 200 * index
+export interface FixtureFile {
+  name: string
+  type: string
+  bytes: Buffer
+  lastModified?: number
+}
 
-const record = (data) => JSON.stringify({ version: 1, data })
+interface Options {
+  name?: string
+  hotspots?: number | Partial<Hotspot>[]
+  seconds?: number
+  settings?: Partial<Settings>
+}
+
+/** The pitch of the fixture's hotspot at `index`: 400, 600, 800 Hz and so on. */
+export const pitchOf = (index: number) => 400 + 200 * index
+
+const record = (data: unknown) => JSON.stringify({ version: 1, data })
 
 /**
  * A stored scene, as records and files. `hotspots` is a count, or a list of
@@ -19,10 +38,14 @@ export function sceneFixture({
   hotspots = 3,
   seconds = 0.5,
   settings = {},
-} = {}) {
-  const files = []
-  const media = []
-  function addFile(extension, bytes, durationMs = null) {
+}: Options = {}) {
+  const files: FixtureFile[] = []
+  const media: MediaAsset[] = []
+  function addFile(
+    extension: MediaExtension,
+    bytes: Buffer,
+    durationMs: number | null = null,
+  ) {
     const id = randomUUID()
     const localUri = `${id}.${extension}`
     const { kind, mimeType } = MEDIA_FORMATS[extension]
@@ -37,9 +60,9 @@ export function sceneFixture({
       sizeBytes: bytes.length,
       uploadState: "local",
     })
-    return media.at(-1)
+    return media.at(-1)!
   }
-  const bundled = (path) => readFileSync(`assets/library/${path}`)
+  const bundled = (path: string) => readFileSync(`assets/library/${path}`)
 
   const scene = {
     id: randomUUID(),
@@ -53,7 +76,8 @@ export function sceneFixture({
     updatedAt: "2027-01-02T10:00:00.000Z",
     syncState: "local",
   }
-  const wanted = Array.isArray(hotspots) ? hotspots : Array(hotspots).fill({})
+  const wanted: Partial<Hotspot>[] =
+    Array.isArray(hotspots) ? hotspots : Array(hotspots).fill({})
   const spots = wanted.map(({ actionType = "speak", ...fields }, order) => ({
     id: randomUUID(),
     sceneId: scene.id,
