@@ -25,6 +25,7 @@ export const isMicrophoneRefused: typeof web.isMicrophoneRefused = async () => {
 
 export const openMicrophone: typeof web.openMicrophone = async () => {
   if (!(await requestRecordingPermissionsAsync()).granted) return null
+  // eslint-disable-next-line import/namespace -- a native object, not a namespace
   const { AudioRecorder } = AudioModule
   const recorder = new AudioRecorder(OPTIONS)
   async function release() {

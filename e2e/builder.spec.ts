@@ -386,3 +386,26 @@ for (const colorScheme of ["light", "dark"])
     await expect(control(page, "Play")).toBeEnabled()
     await expectAccessible(page)
   })
+
+test("Save waits for a video that is still being copied in", async ({
+  page,
+}) => {
+  await edit(page, { hotspots: 0 })
+  await page.evaluate(() => {
+    const read = window.fetch
+    window.fetch = (...request) =>
+      new Promise((resolve) => setTimeout(() => resolve(read(...request)), 700))
+  })
+  await press(page, "Add hotspot")
+  await press(page, "Video")
+  await chooseFile(
+    page,
+    "Import video",
+    "clip.mp4",
+    readFileSync("tests/fixtures/two-seconds.mp4"),
+  )
+  await expect(page.getByText("Checking the video…")).toBeVisible()
+  await press(page, "Save")
+  await expect(sheet(page)).toBeHidden()
+  expect((await storedScene(page)).hotspots[0].videoId).not.toBeNull()
+})

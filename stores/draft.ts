@@ -79,10 +79,18 @@ export const draftActions = {
   discard: () => draftRecord.set(null),
 }
 
-export async function attachVideo(
-  hotspotId: string,
-  { uri, name }: PickedFile,
-) {
+let videoArriving: Promise<unknown> = Promise.resolve()
+
+/** Save waits for this, or a large video still being copied would be dropped. */
+export const videoHasArrived = () => videoArriving
+
+export function attachVideo(hotspotId: string, file: PickedFile) {
+  const copying = copyVideoIn(hotspotId, file)
+  videoArriving = Promise.allSettled([copying])
+  return copying
+}
+
+async function copyVideoIn(hotspotId: string, { uri, name }: PickedFile) {
   try {
     checkVideoSize(await mediaFiles.sourceSize(uri))
     const durationMs = await measureVideo(uri)

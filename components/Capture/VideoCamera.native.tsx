@@ -1,5 +1,4 @@
 import { CLIP_LIMIT_MS } from "@/core/limits"
-import { Refusal } from "@/core/refusal"
 import { Camera, CameraView } from "expo-camera"
 import {
   useEffect,
@@ -9,7 +8,7 @@ import {
   useState,
 } from "react"
 import { StyleSheet } from "react-native"
-import { cameraFailed } from "./cameraFailed"
+import { cameraFailed, filmingRefused } from "./cameraFailed"
 import type { VideoCameraProps } from "./VideoCamera"
 
 const mayFilm = async () =>
@@ -24,13 +23,7 @@ export default function VideoCamera({
 }: VideoCameraProps) {
   const camera = useRef<CameraView>(null)
   const [allowed, setAllowed] = useState(false)
-  const refuse = useEffectEvent(() =>
-    onFailure(
-      new Refusal(
-        "Camera or microphone access is off. Enable it in system settings",
-      ),
-    ),
-  )
+  const refuse = useEffectEvent(() => onFailure(filmingRefused()))
   useEffect(() => {
     void mayFilm().then((granted) => (granted ? setAllowed(true) : refuse()))
   }, [])

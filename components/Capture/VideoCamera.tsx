@@ -1,4 +1,4 @@
-import { Refusal } from "@/core/refusal"
+import type { Refusal } from "@/core/refusal"
 import type { PickedFile } from "@/device/picker"
 import type { CameraType } from "expo-camera"
 import {
@@ -8,7 +8,7 @@ import {
   useRef,
   type Ref,
 } from "react"
-import { cameraFailed } from "./cameraFailed"
+import { cameraFailed, filmingRefused } from "./cameraFailed"
 
 export interface Filming {
   /** Resolves with the video once `stop` is called. */
@@ -40,13 +40,7 @@ export default function VideoCamera({
   const preview = useRef<HTMLVideoElement>(null)
   const recorder = useRef<MediaRecorder>(undefined)
   const fail = useEffectEvent(({ name }: DOMException) =>
-    onFailure(
-      name === "NotAllowedError" ?
-        new Refusal(
-          "Camera or microphone access is off. Enable it in system settings",
-        )
-      : cameraFailed(),
-    ),
+    onFailure(name === "NotAllowedError" ? filmingRefused() : cameraFailed()),
   )
 
   useEffect(() => {

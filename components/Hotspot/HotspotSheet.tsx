@@ -2,7 +2,7 @@ import { draftMedia, type HotspotDraft } from "@/core/draft"
 import { hotspotFormSchema } from "@/core/hotspotForm"
 import { ACTION_TYPES, findAsset, playedAssetId } from "@/core/scene"
 import type { Hotspot, SceneDocument } from "@/core/scene"
-import { draftActions } from "@/stores/draft"
+import { draftActions, videoHasArrived } from "@/stores/draft"
 import { draftRecord } from "@/stores/editingRecords"
 import { recordingActions, useRecording } from "@/stores/recording"
 import { findScene } from "@/stores/scenes"
@@ -66,6 +66,7 @@ export default function HotspotSheet({
   async function save() {
     // Saving while recording stops first, which spares a tap.
     if (!(await recordingActions.stop())) return
+    await videoHasArrived()
     reset({ ...(draftRecord.get()?.hotspot ?? hotspot), label: label.value })
     await handleSubmit((valid) =>
       attempt(() => draftActions.save(id, valid.label)),
