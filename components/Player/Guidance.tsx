@@ -18,7 +18,7 @@ export default function Guidance({ player }: { player: Player }) {
     return <Banner message="Paused. Press a switch or touch the screen." />
   if (justEntered)
     return (
-      <Banner message="To leave, hold the top right corner for 3 seconds." />
+      <Banner message="To leave, hold the top right corner for three seconds." />
     )
   return null
 }

@@ -21,12 +21,16 @@ export default function ScanHighlight({ player, layout }: Props) {
       aria-label={stopLabel(stop)}
       style={[styles.frame, stopRect(stop, layout), paused && styles.paused]}
     >
-      <Frame color={player.settings.highlightColor} thickness={8} />
+      <View style={styles.around}>
+        <Frame color={player.settings.highlightColor} thickness={8} />
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   frame: { position: "absolute", pointerEvents: "none" },
+  // Half outside, so it hides little of a small hotspot and still shows at the screen's edge.
+  around: { position: "absolute", inset: -6, pointerEvents: "none" },
   paused: { opacity: 0.3 },
 })

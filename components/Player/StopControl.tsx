@@ -64,7 +64,7 @@ export default function StopControl(props: Props) {
                 { backgroundColor: highlightColor },
               ]}
             />
-            <Frame color={highlightColor} thickness={4} />
+            <Frame color={ON_PHOTO.light} thickness={2} />
           </View>
         )}
       </Pulse>
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.card,
   },
   lightLine: { borderColor: ON_PHOTO.light, borderRadius: CORNER.card - 2 },
-  glow: { opacity: 0.25, borderRadius: CORNER.card },
+  glow: { opacity: 0.35, borderRadius: CORNER.card },
   back: {
     backgroundColor: ON_PHOTO.shade,
     borderColor: ON_PHOTO.light,
