@@ -3,6 +3,7 @@ import Notices from "@/components/Notices"
 import { keepAppOffline } from "@/device/offline"
 import { sweepOrphanFiles } from "@/stores/media"
 import { recallPlace, rememberPlace } from "@/stores/place"
+import { loadSync } from "@/stores/loadSync"
 import { useColors } from "@/utils/theme"
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
@@ -32,6 +33,7 @@ const afterFirstScreen = () =>
     EditorScreen.preload(),
     sweepOrphanFiles(),
     keepAppOffline(),
+    loadSync().then((sync) => sync.startSync()),
   ])
 
 export default function App() {

@@ -1,5 +1,6 @@
 import Button from "@/components/Button"
 import Screen from "@/components/Screen"
+import Account from "@/components/Settings/Account"
 import Choice from "@/components/Settings/Choice"
 import Duration from "@/components/Settings/Duration"
 import HighlightColour from "@/components/Settings/HighlightColour"
@@ -82,6 +83,7 @@ export default function SettingsScreen({ navigation }: TabProps) {
           options={VIEWS}
         />
       </Section>
+      <Account />
       <Button label="Privacy" onPress={() => navigation.navigate("Privacy")} />
       <Button label="Credits" onPress={() => navigation.navigate("Credits")} />
     </Screen>

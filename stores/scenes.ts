@@ -7,6 +7,7 @@ import { forgetEditing } from "./editingRecords"
 import { findLibraryScene } from "./library"
 import { openRecord, saveTogether, useRecord } from "./records"
 import { settingsRecord } from "./settings"
+import { rememberDelete } from "./syncRecords"
 
 export const SCENE_LIMIT_NOTE = "This edition allows one scene of your own"
 
@@ -64,6 +65,7 @@ export const sceneActions = {
         scenesRecord.get().filter(({ scene }) => scene.id !== sceneId),
       )
       forgetEditing()
+      rememberDelete(sceneId)
     })
   },
 }

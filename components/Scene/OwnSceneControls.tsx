@@ -5,6 +5,7 @@ import Trash from "lucide-react-native/icons/trash"
 import { useState } from "react"
 import { StyleSheet, View } from "react-native"
 import Button from "../Button"
+import AccountStatus from "../Settings/AccountStatus"
 import DeleteSceneDialog from "./DeleteSceneDialog"
 
 interface Props {
@@ -17,26 +18,29 @@ interface Props {
 export default function OwnSceneControls({ scene, compact, onEdit }: Props) {
   const [deleting, setDeleting] = useState(false)
   return (
-    <View style={styles.row}>
-      <Button
-        label="Edit scene"
-        icon={Pencil}
-        layout={compact ? "icon" : "row"}
-        style={styles.edit}
-        onPress={onEdit}
-      />
-      {!compact && (
+    <>
+      <AccountStatus />
+      <View style={styles.row}>
         <Button
-          label="Delete scene"
-          icon={Trash}
-          layout="icon"
-          onPress={() => setDeleting(true)}
+          label="Edit scene"
+          icon={Pencil}
+          layout={compact ? "icon" : "row"}
+          style={styles.edit}
+          onPress={onEdit}
         />
-      )}
-      {deleting && (
-        <DeleteSceneDialog scene={scene} onClose={() => setDeleting(false)} />
-      )}
-    </View>
+        {!compact && (
+          <Button
+            label="Delete scene"
+            icon={Trash}
+            layout="icon"
+            onPress={() => setDeleting(true)}
+          />
+        )}
+        {deleting && (
+          <DeleteSceneDialog scene={scene} onClose={() => setDeleting(false)} />
+        )}
+      </View>
+    </>
   )
 }
 

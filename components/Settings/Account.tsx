@@ -1,0 +1,42 @@
+import { useRecord } from "@/stores/records"
+import { useSetting } from "@/stores/settings"
+import { accountRecord } from "@/stores/syncRecords"
+import { loadSync } from "@/stores/loadSync"
+import { showFailure } from "@/utils/notices"
+import { SPACE } from "@/utils/theme"
+import { StyleSheet, View } from "react-native"
+import AppText from "../AppText"
+import Button from "../Button"
+import loadLater from "../loadLater"
+import AccountStatus from "./AccountStatus"
+
+const AccountForm = loadLater(() => import("./AccountForm"))
+
+const signOut = () =>
+  loadSync()
+    .then((sync) => sync.signOut())
+    .catch(showFailure)
+
+export default function Account() {
+  const signedIn = useSetting("ownerUserId") !== null
+  const { email, address } = useRecord(accountRecord, (account) => account)
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="heading">
+        Sync
+      </AppText>
+      <AppText tone="onSurfaceVariant">
+        {signedIn ?
+          `Signed in as ${email} at ${address}`
+        : "Optional. If your school or service runs a sync server, sign in to keep a copy of your scene there and use it on other devices."
+        }
+      </AppText>
+      <AccountStatus testID="sync-status" />
+      {signedIn ?
+        <Button label="Sign out" onPress={signOut} />
+      : <AccountForm />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ section: { gap: SPACE.md } })
