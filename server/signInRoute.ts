@@ -1,9 +1,13 @@
 import { credentialsSchema } from "@/core/syncProtocol"
 import rateLimit from "@fastify/rate-limit"
 import type { FastifyInstance } from "fastify"
+import { object, string } from "yup"
 import { logIn } from "./accounts"
 import type { Database } from "./database"
 import { Rejection } from "./rejection"
+
+/** Checked first, since trimming anything but text throws. */
+const typedSchema = object({ email: string(), password: string() })
 
 const TRIES_PER_MINUTE = { email: 10, address: 300 }
 
@@ -25,6 +29,7 @@ export async function signInRoute(
     }),
   ]
   server.post("/auth/login", { bodyLimit: 8192 }, async (request, reply) => {
+    typedSchema.validateSync(request.body, { strict: true })
     const credentials = await credentialsSchema.validate(request.body)
     for (const limit of limits) {
       const usage = await limit(request)
