@@ -3,7 +3,8 @@ import Fastify from "fastify"
 import { readdirSync, readFileSync, statSync } from "node:fs"
 import { resolve } from "node:path"
 import { serveWebApp } from "../server/webApp"
-import { control, expect, press, test } from "./support/app"
+import { control, expect, press, tapPhoto, test } from "./support/app"
+import { heard } from "./support/hearing"
 import { openWithScene } from "./support/storage"
 
 test.use({ serviceWorkers: "allow" })
@@ -68,7 +69,10 @@ test("after one visit everything works with the server gone", async ({
   expect(part).toEqual([206, 10])
 
   await press(page, "Library")
-  await expect(control(page, "Snack time")).toBeVisible()
+  await press(page, "Dog")
+  await expect(control(page, "Exit player")).toBeVisible()
+  await tapPhoto(page, 0.5, 0.5)
+  await expect.poll(() => heard(page)).not.toEqual([])
 })
 
 test("an update waits until the app is closed", async ({ page, context }) => {
