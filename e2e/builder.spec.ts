@@ -85,6 +85,7 @@ test("check 4: a drawn and recorded hotspot speaks in 8 gestures, and after a re
   await press(page, "Preview")
   await expect(control(page, "Exit player")).toBeAttached()
   await tapPhoto(page, 0.3, 0.4)
+  await expect(page.getByTestId("hotspot-pulse")).toBeVisible()
   await expectSound(page)
   expect((await gestures()) - 4).toBeLessThanOrEqual(8)
   const audio = (await storedScene(page)).media.find(
