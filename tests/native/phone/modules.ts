@@ -1,0 +1,59 @@
+import { randomUUID } from "node:crypto"
+import { readdirSync } from "node:fs"
+import { audioModule } from "./audio"
+import { camera, imageManipulator, imagePicker, video } from "./pictures"
+import { phone, subscribe } from "./state"
+import { asset, fileSystem, mmkv, secureStore } from "./storage"
+
+const addListener = (name, listener) => subscribe(phone.events, name, listener)
+const asDefault = (create) => () => ({ __esModule: true, default: create() })
+
+const keyEvents = () => ({
+  addListener,
+  startListening: () => void (phone.keysHaveFocus = true),
+  stopListening: () => void (phone.keysHaveFocus = false),
+})
+
+const appState = () => ({
+  addEventListener: (name, listener) => addListener(`app ${name}`, listener),
+  get currentState() {
+    return phone.appState
+  },
+})
+
+/** Only modules with native code behind them are replaced. */
+const STAND_INS = {
+  "@lodev09/react-native-true-sheet": () =>
+    jest.requireActual("@lodev09/react-native-true-sheet/mock"),
+  "expo-asset": asset,
+  "expo-audio/build/AudioModule": asDefault(audioModule),
+  "expo-camera": camera,
+  "expo-crypto": () => ({ randomUUID }),
+  "expo-file-system": fileSystem,
+  "expo-image": () => ({ Image: "ExpoImage" }),
+  "expo-image-manipulator": imageManipulator,
+  "expo-image-picker": imagePicker,
+  "expo-key-event/build/ExpoKeyEventModule": asDefault(keyEvents),
+  "expo-network": () => ({
+    getNetworkStateAsync: async () => ({ isConnected: phone.online }),
+    addNetworkStateListener: (listener) => addListener("network", listener),
+  }),
+  "expo-secure-store": secureStore,
+  "expo-video": video,
+  "react-native-mmkv": mmkv,
+  "react-native/Libraries/AppState/AppState": asDefault(appState),
+}
+
+export function installNativeModules() {
+  jest.requireActual("@shopify/flash-list/jestSetup")
+  jest.requireActual("react-native-gesture-handler/jestSetup")
+  for (const [name, create] of Object.entries(STAND_INS))
+    jest.doMock(name, create)
+  // Jest gives every asset the same number, which would hide a wrong file.
+  for (const folder of ["library", "sounds", "symbols/generated"].map(
+    (name) => `assets/${name}`,
+  ))
+    for (const name of readdirSync(folder, { recursive: true }))
+      if (/\.(jpg|m4a|mp4|wav|txt)$/.test(name))
+        jest.doMock(`@/${folder}/${name}`, () => `${folder}/${name}`)
+}
