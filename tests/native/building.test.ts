@@ -1,0 +1,109 @@
+import { control, launch, launchWithScene, press, said, screen, storedScenes, type, wait } from "./phone/app"
+import { drag, openNewScene, PHOTO, record, sceneFiles } from "./phone/builder"
+import { filesIn, phone } from "./phone/state"
+
+describe("a new scene", () => {
+  test("is made from the camera, and appears in Scenes (check 2)", async () => {
+    await launch()
+    await press("New scene", "Camera", "Take photo")
+    await type("Scene name", "Kitchen")
+    await press("Create scene")
+    expect(screen.getByTestId("scene-photo")).toHaveStyle({ width: 400, height: 300 })
+    await press("Done")
+    expect(control("Kitchen")).toBeOnTheScreen()
+    expect(storedScenes()[0].scene).toMatchObject({ photoWidth: 2560, photoHeight: 1920 })
+    expect(filesIn("documents")).toEqual(sceneFiles())
+    expect(filesIn("cache")).toEqual([])
+  })
+
+  test("can be imported when the camera is refused (check 10)", async () => {
+    phone.allows.camera = false
+    phone.gallery = PHOTO
+    await launch()
+    await press("Camera")
+    expect(screen.getByText("Camera access is off. Enable it in system settings")).toBeOnTheScreen()
+    await press("Photo Library", "Create scene")
+    expect(screen.getByTestId("scene-photo")).toBeOnTheScreen()
+  })
+
+  test.each([
+    ["is upright though the picker swaps its sides", [], [1200, 1600]],
+    ["can be rotated", ["Rotate"], [1600, 1200]],
+  ])("a sideways photo %s", async (_, steps, [photoWidth, photoHeight]) => {
+    phone.gallery = { ...PHOTO, sideways: true }
+    await launch()
+    await press("Photo Library", ...steps, "Create scene")
+    expect(storedScenes()[0].scene).toMatchObject({ photoWidth, photoHeight })
+    expect(filesIn("documents")).toEqual(sceneFiles())
+  })
+
+  test("a file that is no photo is refused with the cause", async () => {
+    phone.gallery = { extension: "jpg", size: 12 }
+    await launch()
+    await press("Photo Library")
+    expect(screen.getByText(/not a photo/)).toBeOnTheScreen()
+    expect([...filesIn("documents"), ...filesIn("cache")]).toEqual([])
+  })
+})
+
+test("deleting the scene frees the slot and removes its files (check 12)", async () => {
+  await launchWithScene()
+  expect(filesIn("documents")).toHaveLength(5)
+  await press("Edit scene", "Delete scene", "Delete")
+  expect(control("New scene")).toBeEnabled()
+  expect(storedScenes()).toEqual([])
+  expect(filesIn("documents")).toEqual([])
+})
+
+test("a draft and its recording are back after the app is killed", async () => {
+  await openNewScene()
+  await drag([100, 200], [200, 300])
+  await type("Label", "Cup")
+  await record("juice please")
+  await launch()
+  expect(screen.getByLabelText("Label")).toHaveDisplayValue("Cup")
+  await press("Play")
+  expect(said()).toEqual(["juice please"])
+})
+
+test("on a full disk a save says so, and works once there is room", async () => {
+  await openNewScene()
+  await press("Add hotspot")
+  await record("more")
+  phone.diskFull = true
+  await press("Save")
+  expect(screen.getByText("This could not be saved")).toBeOnTheScreen()
+  expect(storedScenes()[0].hotspots).toEqual([])
+  phone.diskFull = false
+  await press("Save")
+  expect(storedScenes()[0].hotspots).toHaveLength(1)
+  expect(filesIn("documents")).toEqual(sceneFiles())
+})
+
+describe("an imported video", () => {
+  async function importVideo(video) {
+    await openNewScene()
+    phone.gallery = { extension: "mov", size: 5e6, ...video }
+    await press("Add hotspot", "Video", "Import video")
+    await wait()
+  }
+
+  test("is copied in when it is short enough", async () => {
+    await importVideo({ seconds: 60 })
+    await press("Save")
+    expect(storedScenes()[0].media.at(-1)).toMatchObject({ kind: "video", durationMs: 60_000 })
+    expect(filesIn("documents")).toEqual(sceneFiles())
+  })
+
+  test.each([
+    ["Videos must be 60 seconds or shorter", { seconds: 90 }],
+    ["Videos must be 100 MB or smaller", { seconds: 30, size: 2e8 }],
+    ["That video cannot be played on this device", {}],
+  ])("leaves no file when refused with %j", async (message, video) => {
+    await importVideo(video)
+    expect(screen.getByText(message)).toBeOnTheScreen()
+    expect(filesIn("documents")).toEqual(sceneFiles())
+    expect(filesIn("cache")).toEqual([])
+    expect(phone.videoPlayers.size).toBe(0)
+  })
+})
