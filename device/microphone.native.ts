@@ -7,6 +7,7 @@ import {
 } from "expo-audio"
 import { Platform } from "react-native"
 import { setAudioMode } from "./audioMode"
+import { mediaFiles } from "./mediaFiles"
 import type * as web from "./microphone"
 
 const { ios, android, web: _browser, ...aac } = RecordingPresets.HIGH_QUALITY
@@ -32,13 +33,18 @@ export const openMicrophone: typeof web.openMicrophone = async () => {
     recorder.release()
     await setAudioMode("playback")
   }
+  async function abandon(error: unknown): Promise<never> {
+    const { uri } = recorder
+    await release()
+    if (uri) mediaFiles.discardSource(uri)
+    throw error
+  }
   try {
     await setAudioMode("recording")
     await recorder.prepareToRecordAsync()
     recorder.record()
   } catch (error) {
-    await release()
-    throw error
+    return abandon(error)
   }
   const levels: Level[] = []
   function poll() {
@@ -57,12 +63,14 @@ export const openMicrophone: typeof web.openMicrophone = async () => {
       try {
         poll()
         await recorder.stop()
-        if (!recorder.uri) throw emptyTake()
-        const durationMs = Math.round(levels.at(-1)?.atMs ?? 0)
-        return { uri: recorder.uri, extension: "m4a", durationMs, levels }
-      } finally {
-        await release()
+      } catch (error) {
+        return abandon(error)
       }
+      const { uri } = recorder
+      await release()
+      if (!uri) throw emptyTake()
+      const durationMs = Math.round(levels.at(-1)?.atMs ?? 0)
+      return { uri, extension: "m4a", durationMs, levels }
     },
   }
 }

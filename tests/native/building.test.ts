@@ -1,4 +1,14 @@
-import { control, launch, launchWithScene, press, said, screen, storedScenes, type, wait } from "./phone/app"
+import {
+  control,
+  launch,
+  launchWithScene,
+  press,
+  said,
+  screen,
+  storedScenes,
+  type,
+  wait,
+} from "./phone/app"
 import { drag, openNewScene, PHOTO, record, sceneFiles } from "./phone/builder"
 import { filesIn, phone } from "./phone/state"
 
@@ -8,10 +18,16 @@ describe("a new scene", () => {
     await press("New scene", "Camera", "Take photo")
     await type("Scene name", "Kitchen")
     await press("Create scene")
-    expect(screen.getByTestId("scene-photo")).toHaveStyle({ width: 400, height: 300 })
+    expect(screen.getByTestId("scene-photo")).toHaveStyle({
+      width: 400,
+      height: 300,
+    })
     await press("Done")
     expect(control("Kitchen")).toBeOnTheScreen()
-    expect(storedScenes()[0].scene).toMatchObject({ photoWidth: 2560, photoHeight: 1920 })
+    expect(storedScenes()[0].scene).toMatchObject({
+      photoWidth: 2560,
+      photoHeight: 1920,
+    })
     expect(filesIn("documents")).toEqual(sceneFiles())
     expect(filesIn("cache")).toEqual([])
   })
@@ -21,7 +37,9 @@ describe("a new scene", () => {
     phone.gallery = PHOTO
     await launch()
     await press("Camera")
-    expect(screen.getByText("Camera access is off. Enable it in system settings")).toBeOnTheScreen()
+    expect(
+      screen.getByText("Camera access is off. Enable it in system settings"),
+    ).toBeOnTheScreen()
     await press("Photo Library", "Create scene")
     expect(screen.getByTestId("scene-photo")).toBeOnTheScreen()
   })
@@ -91,7 +109,10 @@ describe("an imported video", () => {
   test("is copied in when it is short enough", async () => {
     await importVideo({ seconds: 60 })
     await press("Save")
-    expect(storedScenes()[0].media.at(-1)).toMatchObject({ kind: "video", durationMs: 60_000 })
+    expect(storedScenes()[0].media.at(-1)).toMatchObject({
+      kind: "video",
+      durationMs: 60_000,
+    })
     expect(filesIn("documents")).toEqual(sceneFiles())
   })
 

@@ -1,4 +1,13 @@
-import { control, launch, launchWithScene, press, said, screen, type, wait } from "./phone/app"
+import {
+  control,
+  launch,
+  launchWithScene,
+  press,
+  said,
+  screen,
+  type,
+  wait,
+} from "./phone/app"
 import { drag, openNewScene, record } from "./phone/builder"
 import { keyDown, keyUp, pressKeys } from "./phone/keys"
 import { moveStorageRoot, phone } from "./phone/state"
@@ -6,7 +15,8 @@ import { centreOf, finger, pressSystemBack, tap } from "./phone/touch"
 
 const BLANK = { pageX: 200, pageY: 580 }
 const CORNER = { pageX: 390, pageY: 20 }
-const highlighted = () => screen.getByTestId("scan-highlight").props["aria-label"]
+const highlighted = () =>
+  screen.getByTestId("scan-highlight").props["aria-label"]
 const inPlayer = () => screen.queryByTestId("player-surface") !== null
 
 async function play(options) {
@@ -43,7 +53,9 @@ describe("touch", () => {
     await tap("Spot 2")
     await wait(1000)
     await tap("Spot 2")
-    expect(phone.heard).toEqual([1, 1, 2, 2].map((n) => ({ says: `Spot ${n}`, from: 0, volume: 1 })))
+    expect(phone.heard).toEqual(
+      [1, 1, 2, 2].map((n) => ({ says: `Spot ${n}`, from: 0, volume: 1 })),
+    )
   })
 
   test("a scene speaks with the mute switch on and the disk full", async () => {
@@ -100,16 +112,19 @@ describe("switches", () => {
     expect(highlighted()).toBe("Spot 1")
   })
 
-  test.each([true, false])("a held key steps once (repeat flag: %s)", async (flag) => {
-    await play({ hotspots: 5, settings: twoSwitch })
-    await keyDown("Space")
-    await keyDown("Space", flag)
-    await keyDown("Space", flag)
-    await keyUp("Space")
-    expect(highlighted()).toBe("Spot 2")
-    await pressKeys("Space")
-    expect(highlighted()).toBe("Spot 3")
-  })
+  test.each([true, false])(
+    "a held key steps once (repeat flag: %s)",
+    async (flag) => {
+      await play({ hotspots: 5, settings: twoSwitch })
+      await keyDown("Space")
+      await keyDown("Space", flag)
+      await keyDown("Space", flag)
+      await keyUp("Space")
+      expect(highlighted()).toBe("Spot 2")
+      await pressKeys("Space")
+      expect(highlighted()).toBe("Spot 3")
+    },
+  )
 
   test("the codes ~1 and ~3 are learnt in Settings, and work in the Player", async () => {
     await launchWithScene({ settings: twoSwitch })
@@ -145,7 +160,9 @@ describe("the lock", () => {
     await launch()
     await pressSystemBack()
     expect([inPlayer(), phone.leftApp]).toEqual([true, false])
-    const [route] = screen.container.queryAll((view) => "gestureEnabled" in view.props).slice(-1)
+    const [route] = screen.container
+      .queryAll((view) => "gestureEnabled" in view.props)
+      .slice(-1)
     expect(route.props.gestureEnabled).toBe(false)
   })
 

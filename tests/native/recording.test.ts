@@ -1,4 +1,12 @@
-import { control, moveApp, press, said, screen, storedScenes, wait } from "./phone/app"
+import {
+  control,
+  moveApp,
+  press,
+  said,
+  screen,
+  storedScenes,
+  wait,
+} from "./phone/app"
 import { microphoneIsOpen } from "./phone/audio"
 import { openNewScene, record, sceneFiles } from "./phone/builder"
 import { filesIn, phone } from "./phone/state"
@@ -48,21 +56,26 @@ describe("the microphone is released", () => {
   test.each(["prepare", "record"])("when it fails to %s", async (step) => {
     phone.voice.failsAt = step
     await press("Record")
-    expect(screen.getByText("The microphone could not be started")).toBeOnTheScreen()
+    expect(
+      screen.getByText("The microphone could not be started"),
+    ).toBeOnTheScreen()
     expect(microphoneIsOpen()).toBe(false)
     expect(filesIn("cache")).toEqual([])
   })
 })
 
-test.each([0, 28])("a %i-byte recording is refused, and the earlier one stays", async (size) => {
-  await record("first")
-  phone.voice.size = size
-  await record("second", { button: "Re-record" })
-  expect(screen.getByText("Nothing was recorded")).toBeOnTheScreen()
-  await press("Play", "Save")
-  expect(said()).toEqual(["first"])
-  expect(filesIn("documents")).toEqual(sceneFiles())
-})
+test.each([0, 28])(
+  "a %i-byte recording is refused, and the earlier one stays",
+  async (size) => {
+    await record("first")
+    phone.voice.size = size
+    await record("second", { button: "Re-record" })
+    expect(screen.getByText("Nothing was recorded")).toBeOnTheScreen()
+    await press("Play", "Save")
+    expect(said()).toEqual(["first"])
+    expect(filesIn("documents")).toEqual(sceneFiles())
+  },
+)
 
 test("a refused microphone disables Record until it is allowed in settings", async () => {
   phone.allows.microphone = false

@@ -2,15 +2,21 @@ import { control, happen, screen } from "./app"
 
 export function centreOf(name) {
   const { StyleSheet } = jest.requireActual("react-native")
-  const { left, top, width, height } = StyleSheet.flatten(control(name).props.style)
+  const { left, top, width, height } = StyleSheet.flatten(
+    control(name).props.style,
+  )
   return { pageX: left + width / 2, pageY: top + height / 2 }
 }
 
 /** One finger on the Player. `phase` is Start, Move, End or Cancel. */
 export function finger(phase, point) {
-  const surface = screen.getByTestId("player-surface", { includeHiddenElements: true })
+  const surface = screen.getByTestId("player-surface", {
+    includeHiddenElements: true,
+  })
   const changedTouches = [{ identifier: 0, ...point }]
-  return happen(() => surface.props[`onTouch${phase}`]({ nativeEvent: { changedTouches } }))
+  return happen(() =>
+    surface.props[`onTouch${phase}`]({ nativeEvent: { changedTouches } }),
+  )
 }
 
 /** Taps a point, or the middle of a named hotspot. */
@@ -21,4 +27,8 @@ export async function tap(target) {
 }
 
 export const pressSystemBack = () =>
-  happen(() => jest.requireActual("react-native").DeviceEventEmitter.emit("hardwareBackPress"))
+  happen(() =>
+    jest
+      .requireActual("react-native")
+      .DeviceEventEmitter.emit("hardwareBackPress"),
+  )
