@@ -8,7 +8,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { Platform, StyleSheet, View } from "react-native"
 import AppText from "../AppText"
 import { ACTION_KINDS, FAULT_WORDS } from "../Hotspot/actionKinds"
-import SymbolImage from "../Symbol/SymbolImage"
+import HotspotSymbol from "../Symbol/HotspotSymbol"
 
 const ARROWS: Record<string, [number, number]> = {
   ArrowLeft: [-1, 0],
@@ -72,12 +72,7 @@ export default function HotspotMark({
       ]}
       {...access}
     >
-      {hotspot.symbolId && (
-        <SymbolImage
-          symbolId={hotspot.symbolId}
-          size={Math.min(96, box.width * 0.6, box.height * 0.6)}
-        />
-      )}
+      <HotspotSymbol hotspot={hotspot} box={box} />
       {(shown || fault) && (
         <View style={[styles.tag, fault && styles.faultTag]}>
           <AppText variant="small" style={styles.ink}>

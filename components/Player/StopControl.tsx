@@ -7,11 +7,9 @@ import { CORNER, ON_PHOTO } from "@/utils/theme"
 import ArrowLeft from "lucide-react-native/icons/arrow-left"
 import { StyleSheet, View } from "react-native"
 import { useStore } from "zustand"
-import SymbolImage from "../Symbol/SymbolImage"
+import HotspotSymbol from "../Symbol/HotspotSymbol"
 import Frame from "./Frame"
 import Pulse from "./Pulse"
-
-const LARGEST_SYMBOL = 160
 
 interface Props {
   player: Player
@@ -47,13 +45,7 @@ export default function StopControl(props: Props) {
         >
           {stop === BACK ?
             <ArrowLeft aria-hidden size={side / 2} color={ON_PHOTO.light} />
-          : !!stop.symbolId && (
-              <SymbolImage
-                symbolId={stop.symbolId}
-                size={Math.min(side * 0.6, LARGEST_SYMBOL)}
-              />
-            )
-          }
+          : <HotspotSymbol hotspot={stop} box={rect} />}
         </View>
         {activation !== null && (
           <View testID="hotspot-pulse" style={styles.layer}>
