@@ -3,12 +3,11 @@ import { useSetting } from "@/stores/settings"
 import { accountRecord } from "@/stores/syncRecords"
 import { loadSync } from "@/stores/loadSync"
 import { showFailure } from "@/utils/notices"
-import { SPACE } from "@/utils/theme"
-import { StyleSheet, View } from "react-native"
 import AppText from "../AppText"
 import Button from "../Button"
 import loadLater from "../loadLater"
 import AccountStatus from "./AccountStatus"
+import Section from "./Section"
 
 const AccountForm = loadLater(() => import("./AccountForm"))
 
@@ -21,10 +20,7 @@ export default function Account() {
   const signedIn = useSetting("ownerUserId") !== null
   const { email, address } = useRecord(accountRecord, (account) => account)
   return (
-    <View style={styles.section}>
-      <AppText role="heading" variant="heading">
-        Sync
-      </AppText>
+    <Section title="Sync">
       <AppText tone="onSurfaceVariant">
         {signedIn ?
           `Signed in as ${email} at ${address}`
@@ -35,8 +31,6 @@ export default function Account() {
       {signedIn ?
         <Button label="Sign out" onPress={signOut} />
       : <AccountForm />}
-    </View>
+    </Section>
   )
 }
-
-const styles = StyleSheet.create({ section: { gap: SPACE.md } })
