@@ -1,6 +1,12 @@
 import { CORNER, useColors } from "@/utils/theme"
 import { TrueSheet } from "@lodev09/react-native-true-sheet"
-import { useEffect, useEffectEvent, useRef, type ComponentRef } from "react"
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  type ComponentRef,
+} from "react"
 import {
   BackHandler,
   ScrollView,
@@ -20,6 +26,7 @@ export default function Sheet({
   const colors = useColors()
   const { height } = useWindowDimensions()
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null)
+  const sheet = useRef<TrueSheet>(null)
   const dismiss = useEffectEvent(onDismiss)
   useEffect(() => {
     const back = BackHandler.addEventListener("hardwareBackPress", () => {
@@ -28,12 +35,18 @@ export default function Sheet({
     })
     return () => back.remove()
   }, [])
+  // iOS pools an unmounted sheet's view, and would leave it frozen on screen.
+  useLayoutEffect(() => {
+    const presented = sheet.current
+    return () => void presented?.dismiss(false).catch(() => {})
+  }, [])
   return (
     // The sheet floats over the app, so this view keeps the photo clear of it.
     <View
       style={beside ? { width: SHEET_WIDTH } : { height: height * SHEET_SHARE }}
     >
       <TrueSheet
+        ref={sheet}
         aria-label={label}
         initialDetentIndex={0}
         detents={beside ? [1] : [SHEET_SHARE, 1]}

@@ -73,6 +73,14 @@ test("deleting the scene frees the slot and removes its files (check 12)", async
   expect(filesIn("documents")).toEqual([])
 })
 
+test("the sheet leaves the screen when its draft ends", async () => {
+  await openNewScene()
+  await press("Add hotspot")
+  expect(phone.sheets.size).toBe(1)
+  await press("Cancel")
+  expect(phone.sheets.size).toBe(0)
+})
+
 test("a draft and its recording are back after the app is killed", async () => {
   await openNewScene()
   await drag([100, 200], [200, 300])

@@ -21,10 +21,28 @@ const appState = () => ({
   },
 })
 
+/** The library's own mock, plus which sheets the system still shows. */
+function trueSheet() {
+  const mock = jest.requireActual("@lodev09/react-native-true-sheet/mock")
+  class TrueSheet extends mock.TrueSheet {
+    dismiss = async () => {
+      if (this.unmounted) throw new Error("Could not get native view tag")
+      phone.sheets.delete(this)
+    }
+    componentDidMount() {
+      phone.sheets.add(this)
+    }
+    componentWillUnmount() {
+      this.unmounted = true
+      if (process.env.EXPO_OS === "android") phone.sheets.delete(this)
+    }
+  }
+  return { TrueSheet }
+}
+
 /** Only modules with native code behind them are replaced. */
 const STAND_INS = {
-  "@lodev09/react-native-true-sheet": () =>
-    jest.requireActual("@lodev09/react-native-true-sheet/mock"),
+  "@lodev09/react-native-true-sheet": trueSheet,
   "expo-asset": asset,
   "expo-audio/build/AudioModule": asDefault(audioModule),
   "expo-camera": camera,

@@ -29,6 +29,7 @@ export const freshProcess = () => ({
   audioMode: { playsInSilentMode: false, allowsRecording: false },
   recorders: new Set(),
   videoPlayers: new Set(),
+  sheets: new Set(),
   keysHaveFocus: false,
   leftApp: false,
 })
