@@ -136,3 +136,15 @@ describe("an imported video", () => {
     expect(phone.videoPlayers.size).toBe(0)
   })
 })
+
+test("a video is filmed after a warning about low storage", async () => {
+  phone.freeBytes = 1e8
+  await openNewScene()
+  await press("Add hotspot", "Video", "Record video")
+  expect(screen.getByText(/Storage is low/)).toBeOnTheScreen()
+  await record()
+  await press("Save")
+  expect(storedScenes()[0].media.at(-1).kind).toBe("video")
+  expect(filesIn("documents")).toEqual(sceneFiles())
+  expect(filesIn("cache")).toEqual([])
+})

@@ -84,6 +84,12 @@ export function camera() {
         uri: writeFile(cacheUri("jpg"), { ...shot, size: 3e6 }),
       }
     }
+    async recordAsync() {
+      const startedAt = Date.now()
+      await new Promise((resolve) => (this.stopRecording = resolve))
+      const seconds = (Date.now() - startedAt) / 1000
+      return { uri: writeFile(cacheUri("mp4"), { size: 2e6, seconds }) }
+    }
     render() {
       return createElement("CameraView", this.props)
     }
