@@ -14,8 +14,16 @@ import { guardScreen, rootNavigation } from "./guardScreen"
 import type { StackRoutes } from "./routes"
 import Tabs from "./Tabs"
 
-const NewSceneScreen = loadLater(() => import("./NewSceneScreen"))
-const EditorScreen = loadLater(() => import("./EditorScreen"))
+const NewSceneScreen = loadLater(() =>
+  import("./formScreens").then((screens) => ({
+    default: screens.NewSceneScreen,
+  })),
+)
+const EditorScreen = loadLater(() =>
+  import("./formScreens").then((screens) => ({
+    default: screens.EditorScreen,
+  })),
+)
 const PlayerScreen = loadLater(() => import("./PlayerScreen"))
 const CreditsScreen = loadLater(() => import("./CreditsScreen"))
 const PrivacyScreen = loadLater(() => import("./PrivacyScreen"))

@@ -9,7 +9,11 @@ import LibraryScreen from "./LibraryScreen"
 import type { TabRoutes } from "./routes"
 import ScenesScreen from "./ScenesScreen"
 
-const SettingsScreen = loadLater(() => import("./SettingsScreen"))
+const SettingsScreen = loadLater(() =>
+  import("./formScreens").then((screens) => ({
+    default: screens.SettingsScreen,
+  })),
+)
 
 const Tab = createBottomTabNavigator<TabRoutes>()
 const ICONS = { Scenes: ImageIcon, Library: BookOpen, Settings: SettingsIcon }

@@ -5,11 +5,9 @@ import { loadSync } from "@/stores/loadSync"
 import { showFailure } from "@/utils/notices"
 import AppText from "../AppText"
 import Button from "../Button"
-import loadLater from "../loadLater"
+import AccountForm from "./AccountForm"
 import AccountStatus from "./AccountStatus"
 import Section from "./Section"
-
-const AccountForm = loadLater(() => import("./AccountForm"))
 
 const signOut = () =>
   loadSync()
