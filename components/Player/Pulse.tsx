@@ -1,40 +1,29 @@
-import { useEffect, useState, type ReactNode } from "react"
-import { Animated, Platform, StyleSheet } from "react-native"
+import { useEffect, useRef } from "react"
+import { BEAT, type PulseProps } from "./Pulse.types"
 
-const BEAT_MS = 400
-
-interface Props {
-  /** Starts again from rest whenever this changes. Null keeps it still. */
-  beat: number | null
-  children: ReactNode
-}
-
-/** Swells and shrinks its children. */
-export default function Pulse({ beat, children }: Props) {
-  const [scale] = useState(() => new Animated.Value(1))
+/** Swells and shrinks its children. The browser runs it, so the next press waits for no script. */
+export default function Pulse({ beat, children }: PulseProps) {
+  const element = useRef<HTMLDivElement>(null)
   useEffect(() => {
     if (beat === null) return
-    const to = (toValue: number) =>
-      Animated.timing(scale, {
-        toValue,
-        duration: BEAT_MS,
-        useNativeDriver: Platform.OS !== "web",
-      })
-    const pulsing = Animated.loop(Animated.sequence([to(1.08), to(1)]))
-    pulsing.start()
-    return () => {
-      pulsing.stop()
-      scale.setValue(1)
-    }
-  }, [beat, scale])
+    const pulsing = element.current?.animate(
+      { transform: ["scale(1)", `scale(${BEAT.scale})`] },
+      {
+        duration: BEAT.ms,
+        iterations: Infinity,
+        direction: "alternate",
+        easing: "ease-in-out",
+      },
+    )
+    return () => pulsing?.cancel()
+  }, [beat])
 
   return (
-    <Animated.View style={[styles.fill, { transform: [{ scale }] }]}>
+    <div
+      ref={element}
+      style={{ position: "absolute", inset: 0, pointerEvents: "none" }}
+    >
       {children}
-    </Animated.View>
+    </div>
   )
 }
-
-const styles = StyleSheet.create({
-  fill: { position: "absolute", inset: 0, pointerEvents: "none" },
-})
