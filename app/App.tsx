@@ -14,16 +14,12 @@ import { guardScreen, rootNavigation } from "./guardScreen"
 import type { StackRoutes } from "./routes"
 import Tabs from "./Tabs"
 
-const NewSceneScreen = loadLater(() =>
-  import("./formScreens").then((screens) => ({
-    default: screens.NewSceneScreen,
-  })),
-)
-const EditorScreen = loadLater(() =>
-  import("./formScreens").then((screens) => ({
-    default: screens.EditorScreen,
-  })),
-)
+const NewSceneScreen = loadLater(async () => ({
+  default: (await import("./formScreens")).NewSceneScreen,
+}))
+const EditorScreen = loadLater(async () => ({
+  default: (await import("./formScreens")).EditorScreen,
+}))
 const PlayerScreen = loadLater(() => import("./PlayerScreen"))
 const CreditsScreen = loadLater(() => import("./CreditsScreen"))
 const PrivacyScreen = loadLater(() => import("./PrivacyScreen"))

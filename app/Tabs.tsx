@@ -9,11 +9,9 @@ import LibraryScreen from "./LibraryScreen"
 import type { TabRoutes } from "./routes"
 import ScenesScreen from "./ScenesScreen"
 
-const SettingsScreen = loadLater(() =>
-  import("./formScreens").then((screens) => ({
-    default: screens.SettingsScreen,
-  })),
-)
+const SettingsScreen = loadLater(async () => ({
+  default: (await import("./formScreens")).SettingsScreen,
+}))
 
 const Tab = createBottomTabNavigator<TabRoutes>()
 const ICONS = { Scenes: ImageIcon, Library: BookOpen, Settings: SettingsIcon }
