@@ -1,6 +1,8 @@
 import loadLater from "@/components/loadLater"
 import Notices from "@/components/Notices"
 import { keepAppOffline } from "@/device/offline"
+// Opened at launch, so that one which cannot be read is reported, and stops the sweep.
+import "@/stores/editingRecords"
 import { sweepOrphanFiles } from "@/stores/media"
 import { recallPlace, rememberPlace } from "@/stores/place"
 import { loadSync } from "@/stores/loadSync"

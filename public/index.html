@@ -19,6 +19,18 @@
     />
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="/fonts/AtkinsonHyperlegibleNext-Regular.ttf"
+    />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="/fonts/AtkinsonHyperlegibleNext-Bold.ttf"
+    />
     <title>%WEB_TITLE%</title>
     <style>
       @font-face {

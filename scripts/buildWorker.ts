@@ -1,4 +1,5 @@
 // Writes the service worker that keeps everything in dist/ for offline use.
+import { HASHED_NAME } from "@/server/webApp"
 import { build } from "esbuild"
 import { getManifest } from "workbox-build"
 
@@ -10,7 +11,7 @@ async function buildWorker() {
     globIgnores: ["sw.js", "metadata.json"],
     maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
     // A name with a hash may come from the HTTP cache, sparing a second download.
-    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
+    dontCacheBustURLsMatching: HASHED_NAME,
   })
   if (warnings.length > 0) throw new Error(warnings.join("\n"))
   await build({

@@ -3,7 +3,7 @@ import type { FastifyInstance } from "fastify"
 import { basename } from "node:path"
 
 /** The bundler puts a hash of the content in these names, so they never change. */
-const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/
+export const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/
 
 /** Serves the built web app from `folder`. */
 export async function serveWebApp(server: FastifyInstance, folder: string) {

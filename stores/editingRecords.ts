@@ -1,10 +1,16 @@
 import { draftSchema, type HotspotDraft } from "@/core/draft"
 import type { UndoHistory } from "@/core/history"
-import { sceneDocumentSchema, type SceneDocument } from "@/core/scene"
+import { mediaAssetSchema, type MediaAsset } from "@/core/media"
+import {
+  sceneDocumentSchema,
+  sceneSchema,
+  type SceneDocument,
+} from "@/core/scene"
+import type { ScenePhoto } from "@/core/sceneEdits"
 import { array, object, string } from "yup"
 import { openRecord, saveTogether } from "./records"
 
-/** Stored, so that a reload keeps them and another tab leaves their files alone. */
+// Work in progress is stored, so that a reload keeps it and another tab leaves its files alone.
 
 export const draftRecord = openRecord<HotspotDraft | null>({
   key: "hotspot-draft",
@@ -25,6 +31,24 @@ export const historyRecord = openRecord<
     editId: string().required(),
     past: steps,
     future: steps,
+  }).nullable(),
+  initial: null,
+})
+
+export interface PreparedPhoto {
+  photo: ScenePhoto
+  media: MediaAsset[]
+}
+
+/** The photo that waits for "Create scene". Stored, because the moment may not come again. */
+export const waitingPhotoRecord = openRecord<PreparedPhoto | null>({
+  key: "waiting-photo",
+  version: 1,
+  schema: object({
+    photo: sceneSchema
+      .pick(["photoUri", "thumbnailUri", "photoWidth", "photoHeight"])
+      .required(),
+    media: array(mediaAssetSchema.required()).required(),
   }).nullable(),
   initial: null,
 })

@@ -1,34 +1,13 @@
 import { checkPhoto, notAPhoto, shrunkTo } from "@/core/intake"
 import { PHOTO_EDGE, THUMBNAIL_EDGE } from "@/core/limits"
-import { mediaAssetSchema, type MediaAsset } from "@/core/media"
 import { Refusal } from "@/core/refusal"
-import { sceneSchema } from "@/core/scene"
-import type { ScenePhoto } from "@/core/sceneEdits"
 import { newId } from "@/device/ids"
 import { mediaFiles } from "@/device/mediaFiles"
 import { openPhoto } from "@/device/photoCodec"
-import { array, object } from "yup"
+import { waitingPhotoRecord, type PreparedPhoto } from "./editingRecords"
 import { keepFiles, mediaUri } from "./media"
-import { openRecord, saveTogether } from "./records"
+import { saveTogether } from "./records"
 import { sceneActions } from "./scenes"
-
-export interface PreparedPhoto {
-  photo: ScenePhoto
-  media: MediaAsset[]
-}
-
-/** The photo that waits for "Create scene". Stored, because the moment may not come again. */
-export const waitingPhotoRecord = openRecord<PreparedPhoto | null>({
-  key: "waiting-photo",
-  version: 1,
-  schema: object({
-    photo: sceneSchema
-      .pick(["photoUri", "thumbnailUri", "photoWidth", "photoHeight"])
-      .required(),
-    media: array(mediaAssetSchema.required()).required(),
-  }).nullable(),
-  initial: null,
-})
 
 async function prepare(uri: string, turn: boolean) {
   const source = await openPhoto(uri).catch((error) => {

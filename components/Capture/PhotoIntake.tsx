@@ -1,11 +1,7 @@
 import { asRefusal, type Refusal } from "@/core/refusal"
 import type { PickedFile } from "@/device/picker"
-import {
-  rotatePhoto,
-  takeInPhoto,
-  waitingPhotoRecord,
-  type PreparedPhoto,
-} from "@/stores/photoIntake"
+import { waitingPhotoRecord, type PreparedPhoto } from "@/stores/editingRecords"
+import { rotatePhoto, takeInPhoto } from "@/stores/photoIntake"
 import { useRecord } from "@/stores/records"
 import { attempt } from "@/utils/notices"
 import { SPACE, useColors } from "@/utils/theme"

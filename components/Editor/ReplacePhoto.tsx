@@ -1,6 +1,6 @@
 import { changeScene } from "@/core/sceneEdits"
 import { editScene } from "@/stores/editing"
-import { waitingPhotoRecord, type PreparedPhoto } from "@/stores/photoIntake"
+import { waitingPhotoRecord, type PreparedPhoto } from "@/stores/editingRecords"
 import { saveTogether } from "@/stores/records"
 import { attempt } from "@/utils/notices"
 import Button from "../Button"
