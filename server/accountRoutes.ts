@@ -6,6 +6,7 @@ import type { Storage } from "./database"
 import { openMedia, receiveMedia } from "./media"
 import { Rejection } from "./rejection"
 import { deleteScene, listScenes, putScene } from "./scenes"
+import { takeTurns } from "./turns"
 
 declare module "fastify" {
   interface FastifyRequest {
@@ -28,7 +29,10 @@ export async function accountRoutes(
 ) {
   const { db } = storage
   server.decorateRequest("userId", "")
+  const waitForTurn = takeTurns()
   server.addHook("onRequest", async (request, reply) => {
+    // A scene write ends a sync, so it goes ahead of the calls that begin one.
+    if (request.method !== "PUT") await waitForTurn()
     reply.header("cache-control", "no-store")
     request.userId = await userOf(db, tokenOf(request))
   })

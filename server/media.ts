@@ -79,13 +79,20 @@ const reserve = (
     return remoteKey
   })
 
-async function removeFile(
+async function removeFiles(
   { db, mediaDir }: Storage,
-  userId: string,
-  remoteKey: string,
+  files: { userId: string; remoteKey: string }[],
 ) {
-  await rm(join(mediaDir, userId, remoteKey), { force: true })
-  await db.deleteFrom("media").where("remoteKey", "=", remoteKey).execute()
+  if (files.length === 0) return
+  await Promise.all(
+    files.map(({ userId, remoteKey }) =>
+      rm(join(mediaDir, userId, remoteKey), { force: true }),
+    ),
+  )
+  await db.transaction().execute(async (tx) => {
+    for (const { remoteKey } of files)
+      await tx.deleteFrom("media").where("remoteKey", "=", remoteKey).execute()
+  })
 }
 
 /** The key is given out, and the file can be used, only once all of it is on disk. */
@@ -111,7 +118,7 @@ export async function receiveMedia(
       .execute()
     return remoteKey
   } catch (error) {
-    await removeFile(storage, upload.userId, remoteKey)
+    await removeFiles(storage, [{ userId: upload.userId, remoteKey }])
     if ((error as NodeJS.ErrnoException).code === "ECONNRESET")
       throw new Rejection(408, "interrupted", "The upload was interrupted")
     throw error
@@ -148,8 +155,7 @@ export async function removeDroppedMedia(storage: Storage, ofUserId?: string) {
     .select(["userId", "remoteKey"])
     .where("state", "=", "dropped")
   if (ofUserId) query = query.where("userId", "=", ofUserId)
-  for (const { userId, remoteKey } of await query.execute())
-    await removeFile(storage, userId, remoteKey)
+  await removeFiles(storage, await query.execute())
 }
 
 /** For start-up, when any upload still in progress belongs to a process that was killed. */
