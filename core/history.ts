@@ -1,4 +1,4 @@
-export const UNDO_DEPTH = 50
+const UNDO_DEPTH = 50
 
 export interface UndoHistory<State> {
   past: State[]

@@ -72,7 +72,7 @@ export const highlightedStop = ({ visit, scan }: PlayerSession) =>
 const isOpening = (acting: Stop | null) =>
   acting === BACK || acting?.actionType === "link"
 
-export const isShowingVideo = (acting: Stop | null) =>
+const isShowingVideo = (acting: Stop | null) =>
   acting !== BACK && acting?.actionType === "video"
 
 export const takesInput = ({ visit, acting, inBackground }: PlayerSession) =>

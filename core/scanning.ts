@@ -1,5 +1,5 @@
 /** Passes without any input after which automatic scanning rests. */
-export const SILENT_CYCLES = 3
+const SILENT_CYCLES = 3
 
 export interface Scan {
   index: number

@@ -11,7 +11,7 @@ function parse(address = "") {
   }
 }
 
-export const serverAddressSchema = string()
+const serverAddressSchema = string()
   .transform((typed: string) => {
     const text = typed.trim()
     const address =

@@ -14,6 +14,9 @@ export interface Take {
   levels: Level[]
 }
 
+/** The sample rate at which browsers store and hold recordings. */
+export const VOICE_HERTZ = 32_000
+
 const SILENCE_DB = -55
 /** Soft first sounds, such as "s" and "h", lie this far under the loudest vowel. */
 const SOFT_SOUND_DB = 35

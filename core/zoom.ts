@@ -10,6 +10,8 @@ export interface Zoom {
 }
 export const WHOLE_PHOTO: Zoom = { scale: 1, centre: { x: 0.5, y: 0.5 } }
 
+export const allowedScale = (wanted: number) => clamp(wanted, 1, ZOOM_LIMIT)
+
 export function zoomedFrame(
   photo: Size,
   space: Size,
@@ -37,7 +39,7 @@ export function zoomHolding(
   held: PhotoPoint,
   point: ScreenPoint,
 ): Zoom {
-  const scale = clamp(wanted, 1, ZOOM_LIMIT)
+  const scale = allowedScale(wanted)
   const fit = letterbox(photo, space)
   return {
     scale,

@@ -36,5 +36,7 @@ export function lockScreen() {
   return () => {
     locked.abort()
     style.touchAction = ""
+    // Otherwise the builder's next presses of Back would seem to do nothing.
+    if (guardDepth() > 0) history.go(-guardDepth())
   }
 }

@@ -1,4 +1,4 @@
-import { decibels, emptyTake, type Take } from "@/core/voice"
+import { decibels, emptyTake, VOICE_HERTZ, type Take } from "@/core/voice"
 import toWav from "audiobuffer-to-wav"
 
 export interface OpenMicrophone {
@@ -8,7 +8,6 @@ export interface OpenMicrophone {
   finish(): Promise<Take>
 }
 
-const SAMPLE_RATE = 32_000
 const FRAME_MS = 10
 
 /** True only when asking again would not help. */
@@ -70,16 +69,16 @@ export async function openMicrophone(): Promise<OpenMicrophone | null> {
 
 /** Browsers record formats that iPhones cannot play, with no length. WAV has neither fault. */
 async function asWav(recorded: Blob): Promise<Take> {
-  const decoded = await new OfflineAudioContext(1, 1, SAMPLE_RATE)
+  const decoded = await new OfflineAudioContext(1, 1, VOICE_HERTZ)
     .decodeAudioData(await recorded.arrayBuffer())
     .catch(() => Promise.reject(emptyTake()))
-  const mixer = new OfflineAudioContext(1, decoded.length, SAMPLE_RATE)
+  const mixer = new OfflineAudioContext(1, decoded.length, VOICE_HERTZ)
   const source = new AudioBufferSourceNode(mixer, { buffer: decoded })
   source.connect(mixer.destination)
   source.start()
   const mono = await mixer.startRendering()
   const samples = mono.getChannelData(0)
-  const frame = (SAMPLE_RATE * FRAME_MS) / 1000
+  const frame = (VOICE_HERTZ * FRAME_MS) / 1000
   return {
     uri: URL.createObjectURL(new Blob([toWav(mono)])),
     extension: "wav",

@@ -91,8 +91,7 @@ export const loadClip: typeof web.loadClip = (uri, startMs) =>
 
 let tone: Clip | null = null
 
-export const playTone: typeof web.playTone = () =>
-  tone?.play(() => {}) ?? (() => {})
+export const playTone: typeof web.playTone = () => tone?.play() ?? (() => {})
 
 export const holdOutput: typeof web.holdOutput = () => {
   let held = true
@@ -108,7 +107,7 @@ export const holdOutput: typeof web.holdOutput = () => {
   }
 }
 
-export const playOnce: typeof web.playOnce = (uri, startMs, onEnd) => {
+export const playOnce: typeof web.playOnce = (uri, startMs) => {
   let clip: Clip | null = null
   let wanted = true
   function stop() {
@@ -116,16 +115,11 @@ export const playOnce: typeof web.playOnce = (uri, startMs, onEnd) => {
     clip?.release()
     clip = null
   }
-  function finish() {
-    stop()
-    onEnd()
-  }
   const routed = setAudioMode("playback").catch(() => {})
   void Promise.all([loadClip(uri, startMs), routed]).then(([loaded]) => {
     clip = loaded
-    if (!wanted) stop()
-    else if (clip) clip.play(finish)
-    else finish()
+    if (wanted) clip?.play(stop)
+    else stop()
   })
   return stop
 }

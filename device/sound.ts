@@ -1,7 +1,6 @@
+import { VOICE_HERTZ } from "@/core/voice"
 import { CUE, type Clip, type StopSound } from "./sound.types"
 
-/** Ample for a voice, and half the memory of the output's own rate. */
-const DECODED_HERTZ = 24_000
 const TONE = { hertz: 900, seconds: 0.12, volume: 0.2 }
 /** Browsers let sound start only inside one of these. */
 const GESTURES = ["pointerup", "touchend", "keydown"]
@@ -42,7 +41,8 @@ export async function loadClip(
 ): Promise<Clip | null> {
   try {
     const bytes = await (await fetch(uri)).arrayBuffer()
-    const decoder = new OfflineAudioContext(1, 1, DECODED_HERTZ)
+    // At the rate of our own recordings, so that none has to be resampled.
+    const decoder = new OfflineAudioContext(1, 1, VOICE_HERTZ)
     const buffer = await decoder.decodeAudioData(bytes)
     return {
       play: (onEnd) => sound(buffer, { startMs }, onEnd),
@@ -57,13 +57,13 @@ export async function loadClip(
 
 /** The cue for a scan stop that has no recording. */
 export function playTone(): StopSound {
-  const length = TONE.seconds * DECODED_HERTZ
-  const buffer = new AudioBuffer({ length, sampleRate: DECODED_HERTZ })
+  const length = TONE.seconds * VOICE_HERTZ
+  const buffer = new AudioBuffer({ length, sampleRate: VOICE_HERTZ })
   const samples = Float32Array.from(
     { length },
     (_, at) =>
       Math.sin((Math.PI * at) / length) *
-      Math.sin((2 * Math.PI * TONE.hertz * at) / DECODED_HERTZ),
+      Math.sin((2 * Math.PI * TONE.hertz * at) / VOICE_HERTZ),
   )
   buffer.copyToChannel(samples, 0)
   return sound(buffer, { volume: TONE.volume })
@@ -82,20 +82,14 @@ export function holdOutput() {
   }
 }
 
-/** Plays a file from `startMs`. `onEnd` is also called when it cannot be played. */
-export function playOnce(
-  uri: string,
-  startMs: number,
-  onEnd: () => void,
-): StopSound {
+/** Plays a file from `startMs`. Call the result to stop it. */
+export function playOnce(uri: string, startMs: number): StopSound {
   let stop: StopSound | undefined
   let wanted = true
   // Now, while the press still counts as a gesture.
   output()
   void loadClip(uri, startMs).then((clip) => {
-    if (!wanted) return
-    if (clip) stop = clip.play(onEnd)
-    else onEnd()
+    if (wanted) stop = clip?.play()
   })
   return () => {
     wanted = false

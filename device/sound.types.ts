@@ -3,7 +3,7 @@ export type StopSound = () => void
 
 /** A recording that is ready to sound at once. */
 export interface Clip {
-  play(onEnd: () => void): StopSound
+  play(onEnd?: () => void): StopSound
   /** The quiet first second. */
   playCue(): StopSound
   release(): void

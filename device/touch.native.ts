@@ -24,3 +24,12 @@ export const assistiveProps: typeof web.assistiveProps = (onActivate) =>
     accessibilityActions: [{ name: "activate" }],
     onAccessibilityAction: onActivate,
   }) satisfies ViewProps
+
+// A named action is picked from a menu, so one stray switch press cannot run it.
+export const deliberateProps: typeof web.deliberateProps = (label, onAction) =>
+  ({
+    accessible: true,
+    accessibilityHint: `Choose ${label} from its actions`,
+    accessibilityActions: [{ name: "deliberate", label }],
+    onAccessibilityAction: onAction,
+  }) satisfies ViewProps

@@ -45,7 +45,15 @@ export const fingerProps = (listener: FingerListener): object => ({
 
 /** Props that let a screen reader or the system's switch scanning press a view. Fingers do not. */
 export const assistiveProps = (onActivate: () => void): object => ({
+  // A click with no count comes from a key or from assistive technology.
   onClick({ detail }: UIEvent) {
     if (detail === 0 && !justLifted) onActivate()
   },
 })
+
+/**
+ * Props for an action that takes more than a press, where the platform has such
+ * a thing. Browsers offer assistive technology only the press.
+ */
+export const deliberateProps = (_label: string, onAction: () => void) =>
+  assistiveProps(onAction)

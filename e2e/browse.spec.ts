@@ -66,3 +66,11 @@ test("a record from a newer version is kept, with its files", async ({
     expect.arrayContaining(document.media.map(({ localUri }) => localUri)),
   )
 })
+
+for (const key of ["scenes", "hotspot-draft", "undo-history", "waiting-photo"])
+  test(`a damaged ${key} record is reported at launch`, async ({ page }) => {
+    await openWithScene(page)
+    await storeRecordText(page, key, '{"version":1,"da')
+    await page.reload()
+    await expect(page.getByText("could not be read")).toBeVisible()
+  })

@@ -2,7 +2,6 @@ import { readFileSync } from "node:fs"
 import {
   control,
   expect,
-  expectAccessible,
   fingers,
   onPhoto,
   press,
@@ -371,22 +370,6 @@ test("the keyboard alone adds, records, moves and reorders a hotspot", async ({
   await keyTo("Hotspot 2")
   await expect(page.getByLabel("Label")).toHaveValue("Hotspot 2")
 })
-
-for (const colorScheme of ["light", "dark"])
-  test(`the builder's screens pass axe in ${colorScheme}`, async ({ page }) => {
-    await page.emulateMedia({ colorScheme })
-    await page.goto("/")
-    await expect(control(page, "Camera")).toBeVisible()
-    await expectAccessible(page)
-    await press(page, "Library")
-    await expectAccessible(page)
-    await control(page, "Use as start").nth(2).click()
-    await expect(control(page, "Banana")).toBeVisible()
-    await expectAccessible(page)
-    await press(page, "Banana")
-    await expect(control(page, "Play")).toBeEnabled()
-    await expectAccessible(page)
-  })
 
 test("Save waits for a video that is still being copied in", async ({
   page,

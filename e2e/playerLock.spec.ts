@@ -1,4 +1,4 @@
-import { control, expect, fingers, test } from "./support/app"
+import { control, expect, fingers, press, test } from "./support/app"
 import { centreOf, playScene } from "./support/player"
 
 const photo = (page) => page.getByTestId("scene-photo")
@@ -79,4 +79,35 @@ test("a click on the corner does not exit, and holding Escape does", async ({
   await expect(photo(page)).toBeVisible()
   await page.keyboard.down("Escape")
   await expect(control(page, "Settings")).toBeVisible()
+})
+
+test("once the Player is left, browser Back is the builder's again", async ({
+  page,
+}) => {
+  await playScene(page)
+  await control(page, "Exit player").dispatchEvent("click")
+  await page.waitForFunction(() => !history.state?.playerGuard)
+  await press(page, "Kitchen")
+  await page.waitForFunction(() => history.state?.playerGuard === 3)
+  await control(page, "Exit player").dispatchEvent("click")
+  await page.waitForFunction(() => !history.state?.playerGuard)
+  await page.goBack()
+  await expect(page).toHaveURL(/favicon/)
+})
+
+test("the screen stays awake in the Player, and only there", async ({
+  page,
+}) => {
+  // A headless browser has no screen, and refuses the real request.
+  await page.addInitScript(() => {
+    window.wakeLocks = 0
+    navigator.wakeLock.request = async () => {
+      window.wakeLocks++
+      return { release: async () => void window.wakeLocks-- }
+    }
+  })
+  await playScene(page)
+  await expect.poll(() => page.evaluate("wakeLocks")).toBe(1)
+  await control(page, "Exit player").dispatchEvent("click")
+  await expect.poll(() => page.evaluate("wakeLocks")).toBe(0)
 })

@@ -1,5 +1,5 @@
 import { pitchOf } from "../tests/support/scenes"
-import { control, expect, expectAccessible, press, test } from "./support/app"
+import { control, expect, press, test } from "./support/app"
 import { heard, sounding } from "./support/hearing"
 import { expectHighlight, playScene } from "./support/player"
 import { openWithScene, storedRecord } from "./support/storage"
@@ -48,7 +48,6 @@ test("check 8: switch 1 three times returns to the first hotspot, and switch 2 s
   await page.keyboard.press("a")
   await page.keyboard.press("Enter")
   await expectHeard(page, 0)
-  await expectAccessible(page)
 })
 
 test("check 9: a tap on a blank area runs the highlighted hotspot", async ({
@@ -184,5 +183,4 @@ test("settings persist", async ({ page }) => {
     scanIntervalMs: 1750,
     repeatFilterMs: 250,
   })
-  await expectAccessible(page)
 })

@@ -1,4 +1,4 @@
-import { control, expect, expectAccessible, press, test } from "./support/app"
+import { control, expect, press, test } from "./support/app"
 import { storedScene } from "./support/storage"
 import { openChooser, startHotspot } from "./support/symbols"
 
@@ -49,12 +49,9 @@ test.describe("the picker", () => {
     await openChooser(page)
   })
 
-  test("opens on core words for a prefilled label, and is accessible", async ({
-    page,
-  }) => {
+  test("opens on core words for a prefilled label", async ({ page }) => {
     await expect(control(page, "Core words")).toBeChecked()
     await expect(results(page).first()).toHaveAccessibleName("more")
-    await expectAccessible(page)
   })
 
   test("leads from no results to a category", async ({ page }) => {

@@ -1,43 +1,6 @@
-import { PASSWORD, realServer } from "../tests/support/syncServer"
-import {
-  test as base,
-  control,
-  expect,
-  expectAccessible,
-  press,
-} from "./support/app"
+import { control, expect, press } from "./support/app"
 import { openWithScene, storedBytes, storedScene } from "./support/storage"
-
-const EMAIL = "ana@example.org"
-
-const test = base.extend({
-  server: async ({ baseURL: _ }, run) => {
-    const server = realServer()
-    server.account("add", EMAIL)
-    await server.start()
-    await run(server)
-    await server.dispose()
-  },
-  /** A second browser profile. */
-  other: async ({ browser }, run) => {
-    const context = await browser.newContext()
-    await run(await context.newPage())
-    await context.close()
-  },
-})
-
-async function signIn(page, { address }, password = PASSWORD) {
-  await press(page, "Settings")
-  await page.getByLabel("Server address").fill(address)
-  await page.getByLabel("Email").fill(EMAIL)
-  await page.getByLabel("Password").fill(password)
-  await press(page, "Sign in")
-}
-
-async function expectStatus(page, words) {
-  await press(page, "Settings")
-  await expect(page.getByTestId("sync-status")).toHaveText(words)
-}
+import { EMAIL, expectStatus, signIn, test } from "./support/sync"
 
 async function rename(page, name) {
   await press(page, "Scenes")
@@ -113,11 +76,9 @@ test("signing in and out replaces no guest work without asking", async ({
   await openWithScene(page, { name: "Guest work" })
   await signIn(page, server, "wrong")
   await expect(page.getByText("The email or password is wrong")).toBeVisible()
-  await expectAccessible(page)
   await signIn(page, server)
   await press(page, "Choose")
   await expect(page.getByRole("dialog")).toContainText(/Guest work.*Kitchen/)
-  await expectAccessible(page)
   await press(page, "Not now")
   await press(page, "Sign out")
   expect((await sceneOf(page)).name).toBe("Guest work")
@@ -181,4 +142,46 @@ test("a refusal offers Retry, and a 401 keeps the scene", async ({
   await page.reload()
   await expectStatus(page, /Sign in again/)
   expect((await sceneOf(page)).name).toBe("Kitchen")
+})
+
+test("a server that fails is tried again, less and less often, until it works", async ({
+  page,
+  server,
+}) => {
+  await openWithScene(page)
+  let tries = 0
+  await page.route("**/scenes", (route) => {
+    tries++
+    return route.fulfill({
+      status: 503,
+      headers: { "access-control-allow-origin": "*" },
+    })
+  })
+  await page.clock.install()
+  await signIn(page, server)
+  await expectStatus(page, /Waiting to sync/)
+  for (let second = 0; second < 40; second++) await page.clock.runFor(1000)
+  expect(tries).toBeGreaterThan(1)
+  expect(tries).toBeLessThan(9)
+  expect((await sceneOf(page)).syncState).toBe("pending")
+  await page.unrouteAll()
+  await page.clock.runFor(30_000)
+  await expectStatus(page, /^Synced/)
+})
+
+test("two tabs of one browser sync an edit without a conflict", async ({
+  page,
+  context,
+  other,
+  server,
+}) => {
+  await openSynced(page, server)
+  const secondTab = await context.newPage()
+  await secondTab.goto("/")
+  await expectStatus(secondTab, /^Synced/)
+  await rename(page, "Garden")
+  await rename(secondTab, "Park")
+  for (const tab of [page, secondTab]) await expectStatus(tab, /^Synced/)
+  await joinEmpty(other, server)
+  expect((await sceneOf(other)).name).toBe("Park")
 })

@@ -3,8 +3,8 @@ import { MEDIA_FORMATS } from "@/core/media"
 import type { MediaAsset, MediaExtension } from "@/core/media"
 import { newId } from "@/device/ids"
 import { mediaFiles } from "@/device/mediaFiles"
-import { useEffect, useState } from "react"
 import { everyRecordIsKnown, removeUnusedFiles, storageFull } from "./records"
+import { useLoaded } from "./useLoaded"
 
 /** A younger file may belong to a save that another tab has not finished. */
 const ORPHAN_AGE_MS = 60 * 60 * 1000
@@ -19,14 +19,8 @@ export function mediaUri(fileName: string): Promise<string | null> {
 
 /** Undefined while looking, null when the file is gone. */
 export function useMediaUri(fileName: string | undefined) {
-  const [found, setFound] = useState<{ fileName: string; uri: string | null }>()
-  useEffect(() => {
-    if (!fileName) return
-    let wanted = true
-    void mediaUri(fileName).then((uri) => wanted && setFound({ fileName, uri }))
-    return () => void (wanted = false)
-  }, [fileName])
-  return found?.fileName === fileName ? found?.uri : undefined
+  const found = useLoaded(fileName, mediaUri)
+  return found?.key === fileName ? found?.value : undefined
 }
 
 export interface NewFile {

@@ -1,7 +1,7 @@
 import type { MediaAsset } from "@/core/media"
 import { measureVideo } from "@/device/videoProbe"
-import { useEffect, useState } from "react"
 import { mediaUri } from "./media"
+import { useLoaded } from "./useLoaded"
 
 // Media files never change, so one good look at a video is enough.
 const playableVideos = new Set<string>()
@@ -21,12 +21,7 @@ export async function findMissingMedia(media: MediaAsset[]) {
   return new Set(media.filter((_, at) => !usable[at]).map(({ id }) => id))
 }
 
-export function useMissingMedia(media: MediaAsset[]) {
-  const [missing, setMissing] = useState<ReadonlySet<string>>(new Set())
-  useEffect(() => {
-    let wanted = true
-    void findMissingMedia(media).then((ids) => wanted && setMissing(ids))
-    return () => void (wanted = false)
-  }, [media])
-  return missing
-}
+const NONE: ReadonlySet<string> = new Set()
+
+export const useMissingMedia = (media: MediaAsset[]) =>
+  useLoaded(media, findMissingMedia)?.value ?? NONE

@@ -1,7 +1,7 @@
 import { LEADING_SHARDS, shardOf, type Shard } from "@/core/symbols"
 import { readSymbolFile } from "@/device/symbolFiles"
 import { createLRU } from "lru.min"
-import { useEffect, useState } from "react"
+import { useLoaded } from "./useLoaded"
 
 /** Several screens of the grid, at about 2 kB a drawing. */
 export const DRAWINGS_KEPT = 600
@@ -51,19 +51,12 @@ export function holdLeadingDrawings() {
   }
 }
 
+// A hotspot works without its symbol, and the next showing tries again.
+const tryDrawing = (symbolId: string) =>
+  loadDrawing(symbolId).catch(() => undefined)
+
 export function useDrawing(symbolId: string) {
-  const [loaded, setLoaded] = useState<{ symbolId: string; svg?: string }>()
-  useEffect(() => {
-    let wanted = true
-    loadDrawing(symbolId).then(
-      (svg) => wanted && setLoaded({ symbolId, svg }),
-      // A hotspot works without its symbol, and the next showing tries again.
-      () => {},
-    )
-    return () => {
-      wanted = false
-    }
-  }, [symbolId])
+  const loaded = useLoaded(symbolId, tryDrawing)
   // A recycled grid cell must never show its previous picture.
-  return loaded?.symbolId === symbolId ? loaded.svg : inMemory(symbolId)
+  return loaded?.key === symbolId ? loaded.value : inMemory(symbolId)
 }

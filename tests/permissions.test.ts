@@ -18,7 +18,6 @@ const ANDROID_USES = {
   INTERNET: "sync",
   MODIFY_AUDIO_SETTINGS: "switching between recording and playing",
   RECORD_AUDIO: "messages and videos",
-  VIBRATE: "haptic feedback",
 }
 
 const copy = mkdtempSync(join(tmpdir(), "prebuild-"))

@@ -3,7 +3,13 @@ import type { PhotoRect, ScreenPoint, Size } from "@/core/geometry"
 import type { HotspotFault } from "@/core/hotspotFaults"
 import { photoSize, type Hotspot, type Scene } from "@/core/scene"
 import { draggedRect, fitRect, gripAt, shiftRect } from "@/core/shaping"
-import { WHOLE_PHOTO, ZOOM_LIMIT, zoomedFrame, zoomHolding } from "@/core/zoom"
+import {
+  allowedScale,
+  WHOLE_PHOTO,
+  ZOOM_LIMIT,
+  zoomedFrame,
+  zoomHolding,
+} from "@/core/zoom"
 import { SPACE } from "@/utils/theme"
 import ZoomIn from "lucide-react-native/icons/zoom-in"
 import ZoomOut from "lucide-react-native/icons/zoom-out"
@@ -106,7 +112,7 @@ export default function Canvas({
   }
   const zoomBy = (factor: number) =>
     setZoom({
-      scale: Math.min(ZOOM_LIMIT, Math.max(1, zoom.scale * factor)),
+      scale: allowedScale(zoom.scale * factor),
       centre: focus ?? zoom.centre,
     })
   const wheel = {

@@ -2,6 +2,7 @@ import type { ScreenRect } from "@/core/geometry"
 import type { HotspotFault } from "@/core/hotspotFaults"
 import type { Hotspot } from "@/core/scene"
 import { cornersOf } from "@/core/shaping"
+import { assistiveProps } from "@/device/touch"
 import { GLYPH, ON_PHOTO, SPACE } from "@/utils/theme"
 import FileX from "lucide-react-native/icons/file-x"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
@@ -41,22 +42,13 @@ export default function HotspotMark({
 }: Props) {
   const Icon =
     fault ? FAULT_ICONS[fault] : ACTION_KINDS[hotspot.actionType].icon
-  const access: object =
-    Platform.OS === "web" ?
-      {
-        tabIndex: 0,
-        // A click with no count comes from a key or a screen reader.
-        onClick: (event: MouseEvent) => event.detail === 0 && onOpen(),
-        onKeyDown(event: KeyboardEvent) {
-          const arrow = ARROWS[event.key]
-          if (arrow) onNudge(...arrow, event.shiftKey)
-        },
-      }
-    : {
-        accessible: true,
-        accessibilityActions: [{ name: "activate" }],
-        onAccessibilityAction: onOpen,
-      }
+  const arrowKeys: object | false = Platform.OS === "web" && {
+    tabIndex: 0,
+    onKeyDown(event: KeyboardEvent) {
+      const arrow = ARROWS[event.key]
+      if (arrow) onNudge(...arrow, event.shiftKey)
+    },
+  }
   const shown = outlined || selected
   return (
     <View
@@ -70,7 +62,8 @@ export default function HotspotMark({
         shown && styles.outline,
         selected && styles.selected,
       ]}
-      {...access}
+      {...assistiveProps(onOpen)}
+      {...arrowKeys}
     >
       <HotspotSymbol hotspot={hotspot} box={box} />
       {(shown || fault) && (

@@ -42,8 +42,7 @@ export default function SpeakPanel({
 
   function play() {
     playback?.stop()
-    if (uri && audio)
-      setPlayback({ stop: playOnce(uri, audio.startMs, () => {}) })
+    if (uri && audio) setPlayback({ stop: playOnce(uri, audio.startMs) })
   }
   function record() {
     setPlayback(undefined)

@@ -1,23 +1,25 @@
 import type { ScreenRect } from "@/core/geometry"
-import { assistiveProps } from "@/device/touch"
+import { deliberateProps } from "@/device/touch"
 import { CORNER, GLYPH, ON_PHOTO, SPACE } from "@/utils/theme"
 import Lock from "lucide-react-native/icons/lock"
 import { StyleSheet, View } from "react-native"
+
+const LABEL = "Exit player"
 
 interface Props {
   rect: ScreenRect
   onExit: () => void
 }
 
-/** Marks the corner to hold. Only a screen reader can press it; a switch must not tab to it. */
+/** Marks the corner to hold. Only assistive technology can skip the hold; a switch must not tab to it. */
 export default function ExitCorner({ rect, onExit }: Props) {
   return (
     <View
       role="button"
-      aria-label="Exit player"
+      aria-label={LABEL}
       tabIndex={-1}
       style={[styles.corner, rect]}
-      {...assistiveProps(onExit)}
+      {...deliberateProps(LABEL, onExit)}
     >
       <View style={styles.mark}>
         <Lock aria-hidden size={GLYPH.sm} color={ON_PHOTO.light} />

@@ -1,9 +1,5 @@
-import { AxeBuilder } from "@axe-core/playwright"
 import { test as base, expect, type Page } from "@playwright/test"
 import { listenToOutput } from "./hearing"
-
-export const PHONE = { width: 390, height: 844 }
-export const TABLET = { width: 1180, height: 820 }
 
 /** Every test hears the app's audio output, and fails on an uncaught error. */
 export const test = base.extend({
@@ -52,12 +48,4 @@ export async function fingers(page: Page) {
       type,
       touchPoints: points.map((point, id) => ({ id, ...point })),
     })
-}
-
-export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze()
-  const serious = violations
-    .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html)}`)
-  expect(serious).toEqual([])
 }

@@ -20,3 +20,40 @@ export const expectHighlight = (page: Page, label: string) =>
     "aria-label",
     label,
   )
+
+/** Presses the named stops, each as soon as it is there, for a number of rounds. */
+export const activateInTurn = (page: Page, names: string[], rounds: number) =>
+  page.evaluate(`(async () => {
+    const find = (name) => document.querySelector("[data-testid=player-surface] [aria-label='" + name + "']")
+    for (let round = 0; round < ${rounds}; round++)
+      for (const name of ${JSON.stringify(names)}) {
+        do await new Promise((resolve) => setTimeout(resolve))
+        while (!find(name))
+        find(name).click()
+      }
+  })()`)
+
+/** What the page keeps alive. The heap's size would also count the engine's compiled code. */
+export async function liveCounts(page: Page) {
+  const devTools = await page.context().newCDPSession(page)
+  await devTools.send("HeapProfiler.collectGarbage")
+  const { nodes, jsEventListeners } = await devTools.send(
+    "Memory.getDOMCounters",
+  )
+  const { result: prototype } = await devTools.send("Runtime.evaluate", {
+    expression: "Object.prototype",
+  })
+  const { objects } = await devTools.send("Runtime.queryObjects", {
+    prototypeObjectId: prototype.objectId!,
+  })
+  const { result: count } = await devTools.send("Runtime.callFunctionOn", {
+    objectId: objects.objectId,
+    functionDeclaration: "function () { return this.length }",
+  })
+  await devTools.detach()
+  return {
+    objects: count.value as number,
+    elements: nodes,
+    listeners: jsEventListeners,
+  }
+}

@@ -25,7 +25,7 @@ export const storeRecordText = (page: Page, key: string, text: string) =>
   ] as [string, string])
 
 /** Runs `use(store, argument)` in the page, on the app's real media store. */
-export const withMediaStore = <Result, Argument>(
+const withMediaStore = <Result, Argument>(
   page: Page,
   use: (store: IDBObjectStore, argument: Argument) => IDBRequest<Result> | void,
   argument?: Argument,

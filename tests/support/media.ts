@@ -1,8 +1,9 @@
 import toWav from "audiobuffer-to-wav"
+import { VOICE_HERTZ } from "../../core/voice"
 
 /** A WAV file holding one steady tone, after an optional silence. */
 export function toneWav({ hertz = 400, seconds = 1, silence = 0 } = {}) {
-  const sampleRate = 16_000
+  const sampleRate = VOICE_HERTZ
   const samples = Float32Array.from(
     { length: (silence + seconds) * sampleRate },
     (_, at) =>

@@ -3,7 +3,7 @@ import { installNativeModules } from "./modules"
 import { freshProcess, phone, resetPhone } from "./state"
 
 /** Every view that asks is given this size. */
-export const VIEW = { x: 0, y: 0, width: 400, height: 600 }
+const VIEW = { x: 0, y: 0, width: 400, height: 600 }
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 }
 
 /** Testing Library belongs to one launch, as React does. */
@@ -63,7 +63,7 @@ export async function launchWithScene(options) {
   await launch()
 }
 
-export const hostViews = (matches) => screen.container.queryAll(matches)
+const hostViews = (matches) => screen.container.queryAll(matches)
 
 function layOutNewViews() {
   for (const view of hostViews((view) => !measured.has(view))) {
