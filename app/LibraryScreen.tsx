@@ -9,14 +9,15 @@ import { LIBRARY_SCENES } from "@/stores/library"
 import { SCENE_LIMIT_NOTE, useSlotIsFree } from "@/stores/scenes"
 import { startFromLibrary } from "@/stores/startFromLibrary"
 import { showFailure } from "@/utils/notices"
-import { useIsTablet } from "@/utils/theme"
+import { COLUMN_WIDTH } from "@/utils/theme"
 import { useState } from "react"
+import { useWindowDimensions } from "react-native"
 import type { TabProps } from "./routes"
 
 export default function LibraryScreen({ navigation }: TabProps) {
   const slotIsFree = useSlotIsFree()
   const [copying, setCopying] = useState(false)
-  const columns = useIsTablet() ? 4 : 2
+  const columns = useWindowDimensions().width < COLUMN_WIDTH ? 2 : 4
 
   async function startFrom(document: SceneDocument) {
     setCopying(true)

@@ -29,7 +29,15 @@ export default function Dialog({ title, onClose, actions, children }: Props) {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.centre}
         >
-          <View style={[styles.card, { backgroundColor: colors.surface }]}>
+          <View
+            style={[
+              styles.card,
+              {
+                backgroundColor: colors.surface,
+                borderColor: colors.outlineVariant,
+              },
+            ]}
+          >
             <AppText role="heading" variant="heading">
               {title}
             </AppText>
@@ -55,6 +63,7 @@ const styles = StyleSheet.create({
     maxWidth: 440,
     gap: SPACE.lg,
     padding: SPACE.xl,
+    borderWidth: 1,
     borderRadius: CORNER.card,
   },
   actions: {

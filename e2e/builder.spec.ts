@@ -48,6 +48,8 @@ test("check 2: a photo taken and named opens in the Editor and appears in Scenes
   await press(page, "Done")
   await expect(control(page, "Kitchen")).toBeVisible()
   expect(await storedFiles(page)).toHaveLength(2)
+  // Unless asked for more, a browser's camera gives 640 × 480.
+  expect((await storedScene(page)).scene.photoWidth).toBeGreaterThan(1280)
 })
 
 test("check 3: one own scene disables New scene, with the note", async ({

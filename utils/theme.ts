@@ -49,6 +49,8 @@ export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 }
 export const CORNER = { control: 8, card: 12, sheet: 20, round: 999 }
 export const GLYPH = { sm: 16, md: 20, lg: 24, xl: 48 }
 export const COLUMN_WIDTH = 600
+/** For pictures, which gain from width as text does not. */
+export const WIDE_COLUMN_WIDTH = 900
 
 // Phones scale points by the system's text size; browsers scale only rem.
 const scalable = (points: number) =>

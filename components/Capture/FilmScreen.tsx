@@ -8,7 +8,7 @@ import AppText from "../AppText"
 import Button from "../Button"
 import Note from "../Note"
 import Screen from "../Screen"
-import VideoCamera, { type Filming } from "./VideoCamera"
+import LiveCamera, { type Shutter } from "./LiveCamera"
 import Viewfinder from "./Viewfinder"
 
 interface Props {
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export default function FilmScreen({ onFilmed, onFailure, onBack }: Props) {
-  const camera = useRef<Filming>(null)
+  const camera = useRef<Shutter>(null)
   const [phase, setPhase] = useState<"opening" | "ready" | "filming">("opening")
   const [elapsedMs, setElapsedMs] = useState(0)
   const [freeBytes, setFreeBytes] = useState(Infinity)
@@ -62,8 +62,9 @@ export default function FilmScreen({ onFilmed, onFailure, onBack }: Props) {
       <Viewfinder
         canSwitch={phase === "ready"}
         renderCamera={(facing) => (
-          <VideoCamera
+          <LiveCamera
             ref={camera}
+            mode="video"
             facing={facing}
             onFailure={onFailure}
             onReady={() =>

@@ -1,9 +1,8 @@
-import { CameraView } from "expo-camera"
 import Camera from "lucide-react-native/icons/camera"
 import { useRef, useState } from "react"
-import { StyleSheet } from "react-native"
 import Button from "../Button"
 import { cameraFailed } from "./cameraFailed"
+import LiveCamera, { type Shutter } from "./LiveCamera"
 import Viewfinder from "./Viewfinder"
 
 interface Props {
@@ -12,25 +11,24 @@ interface Props {
 }
 
 export default function PhotoCamera({ onTaken, onFailure }: Props) {
-  const camera = useRef<CameraView>(null)
+  const camera = useRef<Shutter>(null)
   const [ready, setReady] = useState(false)
-  const fail = () => onFailure(cameraFailed())
 
   function takePhoto() {
     setReady(false)
-    camera.current?.takePictureAsync({ quality: 0.95 }).then(onTaken, fail)
+    camera.current?.takePhoto().then(onTaken, () => onFailure(cameraFailed()))
   }
 
   return (
     <Viewfinder
       canSwitch={ready}
       renderCamera={(facing) => (
-        <CameraView
+        <LiveCamera
           ref={camera}
+          mode="picture"
           facing={facing}
-          style={StyleSheet.absoluteFill}
-          onCameraReady={() => setReady(true)}
-          onMountError={fail}
+          onReady={() => setReady(true)}
+          onFailure={onFailure}
         />
       )}
     >

@@ -49,11 +49,12 @@ export default function PhotoIntake({
   const prepare = (file: { uri: string }) =>
     takeInPhoto(file).then(() => settle(), settle)
   const openCamera = () =>
-    Camera.requestCameraPermissionsAsync().then(
-      ({ granted }) => setStep(granted ? "camera" : "refused"),
-      settle,
-    )
+    Camera.requestCameraPermissionsAsync().then(({ granted }) => {
+      setProblem(undefined)
+      setStep(granted ? "camera" : "refused")
+    }, settle)
   function takeIn(file: { uri: string }) {
+    setProblem(undefined)
     setStep("busy")
     void prepare(file)
   }

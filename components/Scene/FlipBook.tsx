@@ -1,6 +1,6 @@
 import { clamp } from "@/core/geometry"
 import type { SceneDocument } from "@/core/scene"
-import { COLUMN_WIDTH, SPACE } from "@/utils/theme"
+import { SPACE, WIDE_COLUMN_WIDTH } from "@/utils/theme"
 import ChevronLeft from "lucide-react-native/icons/chevron-left"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { useRef, useState, type ComponentRef, type ReactNode } from "react"
@@ -20,10 +20,10 @@ export default function FlipBook({ documents, renderPage }: Props) {
   const [scrolledTo, setScrolledTo] = useState(0)
   const pages = useRef<ComponentRef<typeof ScrollView>>(null)
 
-  const width = size?.width ?? Math.min(COLUMN_WIDTH, screen.width)
+  const width = size?.width ?? Math.min(WIDE_COLUMN_WIDTH, screen.width)
   const last = documents.length - 1
   const page = clamp(scrolledTo, 0, last)
-  const photoHeight = Math.min(width * 0.75, screen.height * 0.45)
+  const photoHeight = Math.min(width * 0.75, screen.height * 0.55)
   const turnTo = (to: number) => pages.current?.scrollTo({ x: to * width })
 
   return (
@@ -72,7 +72,7 @@ export default function FlipBook({ documents, renderPage }: Props) {
 const styles = StyleSheet.create({
   book: {
     width: "100%",
-    maxWidth: COLUMN_WIDTH,
+    maxWidth: WIDE_COLUMN_WIDTH,
     alignSelf: "center",
     gap: SPACE.md,
   },

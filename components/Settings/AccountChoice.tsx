@@ -1,6 +1,8 @@
 import type { Question, Side } from "@/core/syncPlan"
 import { loadSync } from "@/stores/loadSync"
 import { showFailure } from "@/utils/notices"
+import { SPACE } from "@/utils/theme"
+import { StyleSheet, View } from "react-native"
 import AppText from "../AppText"
 import Button from "../Button"
 import Dialog from "../Dialog"
@@ -62,8 +64,7 @@ export default function AccountChoice({ question, onClose }: Props) {
       title={title}
       onClose={onClose}
       actions={
-        <>
-          <Button label="Not now" look="plain" onPress={onClose} />
+        <View style={styles.answers}>
           <Button
             label={device}
             look={local ? "outline" : "danger"}
@@ -76,7 +77,8 @@ export default function AccountChoice({ question, onClose }: Props) {
               onPress={() => choose("account")}
             />
           )}
-        </>
+          <Button label="Not now" look="plain" onPress={onClose} />
+        </View>
       }
     >
       <AppText>{detail}</AppText>
@@ -85,3 +87,5 @@ export default function AccountChoice({ question, onClose }: Props) {
     </Dialog>
   )
 }
+
+const styles = StyleSheet.create({ answers: { flex: 1, gap: SPACE.sm } })

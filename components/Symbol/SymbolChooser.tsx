@@ -2,7 +2,7 @@ import Button from "@/components/Button"
 import Header from "@/components/Header"
 import Note from "@/components/Note"
 import { loadSymbolIndex, useSymbolIndex } from "@/stores/symbolIndex"
-import { SPACE, useColors } from "@/utils/theme"
+import { SPACE, useColors, WIDE_COLUMN_WIDTH } from "@/utils/theme"
 import X from "lucide-react-native/icons/x"
 import { useEffect } from "react"
 import {
@@ -81,7 +81,12 @@ export default function SymbolChooser({ onClose, ...finder }: Props) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { flex: 1, width: "100%", maxWidth: 900, alignSelf: "center" },
+  column: {
+    flex: 1,
+    width: "100%",
+    maxWidth: WIDE_COLUMN_WIDTH,
+    alignSelf: "center",
+  },
   waiting: { gap: SPACE.lg, padding: SPACE.lg },
   current: {
     flexDirection: "row",

@@ -21,6 +21,7 @@ async function tourNewScene(page, visit) {
   await visit("New scene, with a refusal")
   await press(page, "Camera")
   await isReady(page, "Take photo")
+  await expect(page.getByText("not a photo")).toBeHidden()
   await visit("Camera")
   await press(page, "Take photo")
   await isReady(page, "Create scene")

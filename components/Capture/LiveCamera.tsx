@@ -1,6 +1,7 @@
+import { PHOTO_EDGE } from "@/core/limits"
 import type { Refusal } from "@/core/refusal"
 import type { PickedFile } from "@/device/picker"
-import type { CameraType } from "expo-camera"
+import type { CameraMode, CameraType } from "expo-camera"
 import {
   useEffect,
   useEffectEvent,
@@ -10,14 +11,16 @@ import {
 } from "react"
 import { cameraFailed, filmingRefused } from "./cameraFailed"
 
-export interface Filming {
+export interface Shutter {
+  takePhoto(): Promise<{ uri: string }>
   /** Resolves with the video once `stop` is called. */
   record(): Promise<PickedFile>
   stop(): void
 }
 
-export interface VideoCameraProps {
-  ref: Ref<Filming>
+export interface LiveCameraProps {
+  ref: Ref<Shutter>
+  mode: CameraMode
   facing: CameraType
   onReady: () => void
   onFailure: (error: Refusal) => void
@@ -30,26 +33,34 @@ const FORMATS = [
   "video/webm",
 ]
 
-/** expo-camera cannot record in browsers. */
-export default function VideoCamera({
+/** A camera gives the nearest size that it has. */
+const WIDTHS = { picture: PHOTO_EDGE, video: 1280 }
+
+/** In browsers expo-camera cannot record, and its photos are 640 × 480. */
+export default function LiveCamera({
   ref,
+  mode,
   facing,
   onReady,
   onFailure,
-}: VideoCameraProps) {
+}: LiveCameraProps) {
   const preview = useRef<HTMLVideoElement>(null)
   const recorder = useRef<MediaRecorder>(undefined)
   const fail = useEffectEvent(({ name }: DOMException) =>
-    onFailure(name === "NotAllowedError" ? filmingRefused() : cameraFailed()),
+    onFailure(
+      name === "NotAllowedError" && mode === "video" ?
+        filmingRefused()
+      : cameraFailed(),
+    ),
   )
 
   useEffect(() => {
     const video = preview.current
     const opening = navigator.mediaDevices.getUserMedia({
-      audio: true,
+      audio: mode === "video",
       video: {
         facingMode: facing === "back" ? "environment" : "user",
-        width: 1280,
+        width: WIDTHS[mode],
       },
     })
     opening.then(
@@ -61,9 +72,19 @@ export default function VideoCamera({
         (stream) => stream.getTracks().forEach((track) => track.stop()),
         () => {},
       )
-  }, [facing])
+  }, [mode, facing])
 
   useImperativeHandle(ref, () => ({
+    async takePhoto() {
+      const video = preview.current!
+      const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight)
+      canvas.getContext("2d")!.drawImage(video, 0, 0)
+      const photo = await canvas.convertToBlob({
+        type: "image/jpeg",
+        quality: 0.95,
+      })
+      return { uri: URL.createObjectURL(photo) }
+    },
     record: () =>
       new Promise((resolve, reject) => {
         const mimeType = FORMATS.find(MediaRecorder.isTypeSupported)
@@ -90,7 +111,12 @@ export default function VideoCamera({
       muted
       playsInline
       onPlaying={onReady}
-      style={{ position: "absolute", width: "100%", height: "100%" }}
+      style={{
+        position: "absolute",
+        width: "100%",
+        height: "100%",
+        scale: facing === "front" ? "-1 1" : undefined,
+      }}
     />
   )
 }

@@ -9,26 +9,32 @@ import {
 } from "react"
 import { StyleSheet } from "react-native"
 import { cameraFailed, filmingRefused } from "./cameraFailed"
-import type { VideoCameraProps } from "./VideoCamera"
+import type { LiveCameraProps } from "./LiveCamera"
+
+const FILM_QUALITY = { videoQuality: "720p", videoBitrate: 5_000_000 } as const
 
 const mayFilm = async () =>
   (await Camera.requestCameraPermissionsAsync()).granted &&
   (await Camera.requestMicrophonePermissionsAsync()).granted
 
-export default function VideoCamera({
+export default function LiveCamera({
   ref,
+  mode,
   facing,
   onReady,
   onFailure,
-}: VideoCameraProps) {
+}: LiveCameraProps) {
   const camera = useRef<CameraView>(null)
-  const [allowed, setAllowed] = useState(false)
+  // For a photo, the screen before this one has already asked.
+  const [allowed, setAllowed] = useState(mode === "picture")
   const refuse = useEffectEvent(() => onFailure(filmingRefused()))
   useEffect(() => {
-    void mayFilm().then((granted) => (granted ? setAllowed(true) : refuse()))
-  }, [])
+    if (mode === "video")
+      void mayFilm().then((granted) => (granted ? setAllowed(true) : refuse()))
+  }, [mode])
 
   useImperativeHandle(ref, () => ({
+    takePhoto: async () => camera.current!.takePictureAsync({ quality: 0.95 }),
     async record() {
       const video = await camera.current?.recordAsync({
         maxDuration: CLIP_LIMIT_MS / 1000,
@@ -44,9 +50,8 @@ export default function VideoCamera({
   return (
     <CameraView
       ref={camera}
-      mode="video"
-      videoQuality="720p"
-      videoBitrate={5_000_000}
+      mode={mode}
+      {...(mode === "video" && FILM_QUALITY)}
       facing={facing}
       style={StyleSheet.absoluteFill}
       onCameraReady={onReady}
