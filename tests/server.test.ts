@@ -1,3 +1,4 @@
+import { issueToken, userOf } from "@/server/accounts"
 import { openStorage } from "@/server/database"
 import { sweepMedia } from "@/server/media"
 import { httpApi } from "@/sync/httpApi"
@@ -167,6 +168,18 @@ test("signing out, a new password and removal each end a session", async () => {
   server.account("remove", "ana@example.org")
   await refused(again.getScenes(), 401)
   expect(server.filesOf(ana.userId)).toEqual([])
+})
+
+test("a token that has run out is refused", async () => {
+  const { db } = await openStorage(server.dataDir)
+  const { token, userId } = await issueToken(db, ben.userId)
+  await expect(userOf(db, token)).resolves.toBe(userId)
+  const clock = jest
+    .spyOn(Date, "now")
+    .mockReturnValue(Date.now() + 91 * 86_400_000)
+  await expect(userOf(db, token)).rejects.toMatchObject({ status: 401 })
+  clock.mockRestore()
+  await db.destroy()
 })
 
 test("stops cleanly, having logged no secret", async () => {

@@ -148,3 +148,16 @@ test("a video is filmed after a warning about low storage", async () => {
   expect(filesIn("documents")).toEqual(sceneFiles())
   expect(filesIn("cache")).toEqual([])
 })
+
+test("a symbol found by searching for cup shows in the hotspot (check 7)", async () => {
+  await openNewScene()
+  await press("Add hotspot", "Symbol only", "Choose symbol")
+  await type("Search symbols", "cup")
+  await press("cup")
+  await press("Save", "Preview")
+  expect(storedScenes()[0].hotspots[0].symbolId).not.toBeNull()
+  const drawn = control("Hotspot 1").queryAll(
+    (view) => view.props.testID === "symbol-image",
+  )
+  expect(drawn).toHaveLength(1)
+})

@@ -1,5 +1,6 @@
 import {
   control,
+  happen,
   launch,
   launchWithScene,
   press,
@@ -181,10 +182,23 @@ describe("the lock", () => {
     expect(phone.leftApp).toBe(process.env.EXPO_OS === "android")
   })
 
-  test("opens after three seconds on Escape", async () => {
+  test("opens to a screen reader's named action, but not to the system's switch press", async () => {
     await play()
+    const { props } = control("Exit player")
+    expect(props.onAccessibilityTap).toBeUndefined()
+    expect(props.accessibilityActions).toEqual([
+      { name: expect.not.stringMatching("activate"), label: "Exit player" },
+    ])
+    await happen(props.onAccessibilityAction)
+    expect(inPlayer()).toBe(false)
+  })
+
+  test("opens after three seconds on Escape, and lets the screen sleep", async () => {
+    await play()
+    expect(phone.awakeFor.size).toBe(1)
     await keyDown("Escape")
     await wait(3000)
     expect(inPlayer()).toBe(false)
+    expect(phone.awakeFor.size).toBe(0)
   })
 })

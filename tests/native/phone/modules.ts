@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { readdirSync } from "node:fs"
 import { audioModule } from "./audio"
+import { axios } from "./network"
 import { camera, imageManipulator, imagePicker, video } from "./pictures"
 import { phone, subscribe } from "./state"
 import { asset, fileSystem, mmkv, secureStore } from "./storage"
@@ -40,9 +41,10 @@ function trueSheet() {
   return { TrueSheet }
 }
 
-/** Only modules with native code behind them are replaced. */
+/** Only modules with native code or the network behind them are replaced. */
 const STAND_INS = {
   "@lodev09/react-native-true-sheet": trueSheet,
+  axios: asDefault(axios),
   "expo-asset": asset,
   "expo-audio/build/AudioModule": asDefault(audioModule),
   "expo-camera": camera,
@@ -51,6 +53,10 @@ const STAND_INS = {
   "expo-image": () => ({ Image: "ExpoImage" }),
   "expo-image-manipulator": imageManipulator,
   "expo-image-picker": imagePicker,
+  "expo-keep-awake": () => ({
+    activateKeepAwakeAsync: async (tag) => void phone.awakeFor.add(tag),
+    deactivateKeepAwake: async (tag) => void phone.awakeFor.delete(tag),
+  }),
   "expo-key-event/build/ExpoKeyEventModule": asDefault(keyEvents),
   "expo-network": () => ({
     getNetworkStateAsync: async () => ({ isConnected: phone.online }),

@@ -10,6 +10,8 @@ const factoryFresh = () => ({
   diskFull: false,
   freeBytes: 8e9,
   online: true,
+  /** What the sync server holds. */
+  account: { scenes: [], files: [], downloadStatus: 200 },
   /** What the person answers when the system asks, and who has asked so far. */
   allows: { camera: true, microphone: true },
   asked: new Set<string>(),
@@ -31,6 +33,7 @@ export const freshProcess = () => ({
   videoPlayers: new Set(),
   sheets: new Set(),
   keysHaveFocus: false,
+  awakeFor: new Set(),
   leftApp: false,
 })
 

@@ -1,10 +1,12 @@
 import { readFileSync, statSync } from "node:fs"
+import { downloadFile, uploadFile } from "./network"
 import { phone, writeFile } from "./state"
 
 const join = (parts) =>
   parts.map((part) => (part.uri ?? part).replace(/\/$/, "")).join("/")
 
 class File {
+  static downloadFileAsync = downloadFile
   constructor(...parts) {
     this.uri = join(parts)
   }
@@ -35,6 +37,9 @@ class File {
     // A copy that runs out of space leaves its beginning behind.
     phone.files.set(target.uri, { size: 0 })
     writeFile(target.uri, content)
+  }
+  upload(url, options) {
+    return uploadFile(this.content, url, options)
   }
   delete() {
     if (!phone.files.delete(this.uri)) throw new Error("No such file")
@@ -106,8 +111,6 @@ export const mmkv = () => ({
 })
 
 export const secureStore = () => ({
-  getItem: (key) => phone.secrets.get(key) ?? null,
-  setItem: (key, value) => void phone.secrets.set(key, value),
   getItemAsync: async (key) => phone.secrets.get(key) ?? null,
   setItemAsync: async (key, value) => void phone.secrets.set(key, value),
   deleteItemAsync: async (key) => void phone.secrets.delete(key),
