@@ -2,7 +2,7 @@ import type { Concept, SymbolChoice } from "./symbols"
 import { gistOf, headOf, spellingOf, stemOf, wordsOf } from "./symbolWords"
 
 /** How surely a term names a concept, by where the term was found. */
-const WEIGHT = {
+export const WEIGHT = {
   meaning: 125,
   name: 100,
   gist: 90,
@@ -27,48 +27,44 @@ export interface SymbolIndex {
   alphabet: string[]
 }
 
-function termsOf(concept: Concept): [words: string[], weight: number][] {
+/** Each weight with its terms. The build has already tidied keywords and meanings. */
+function termsOf(concept: Concept): [weight: number, terms: string[]][] {
+  const { means, keywords, category, style } = concept
   const name = wordsOf(concept.name)
-  const keywords = concept.keywords.map(wordsOf)
-  const singly = (words: string[]) => words.map((word) => [word])
-  const weigh = (weight: number, terms: string[][]) =>
-    terms.map((term): [string[], number] => [term, weight])
-  const phrases = keywords.filter((words) => words.length > 1)
-  const isCore = concept.style === "core"
+  const phrases = keywords.filter((keyword) => keyword.includes(" "))
   return [
-    ...weigh(WEIGHT.meaning, concept.means.map(wordsOf)),
-    ...weigh(WEIGHT.name, [name]),
-    ...weigh(WEIGHT.gist, [gistOf(name)]),
-    ...weigh(WEIGHT.head, [headOf(name)]),
-    ...weigh(WEIGHT.nameWord, singly(name)),
-    ...weigh(isCore ? WEIGHT.coreKeyword : WEIGHT.keyword, keywords),
-    ...weigh(WEIGHT.related, singly([...phrases.flat(), concept.category])),
+    [WEIGHT.meaning, means],
+    [WEIGHT.name, [name.join(" ")]],
+    [WEIGHT.gist, [gistOf(name).join(" ")]],
+    [WEIGHT.head, headOf(name)],
+    [WEIGHT.nameWord, name],
+    [style === "core" ? WEIGHT.coreKeyword : WEIGHT.keyword, keywords],
+    [WEIGHT.related, [...phrases, category].join(" ").split(" ")],
   ]
-}
-
-function addTerm(terms: Terms, term: string, concept: number, weight: number) {
-  const named = terms.get(term) ?? new Map<number, number>()
-  named.set(concept, Math.max(weight, named.get(concept) ?? 0))
-  terms.set(term, named)
 }
 
 export function indexConcepts(concepts: Concept[]): SymbolIndex {
   const spellings: Terms = new Map()
   const stems: SymbolIndex["stems"] = new Map()
-  const stemmed = new Set<string>()
+  // Stemming is the slow part, and most terms come many times.
+  const entered: Terms = new Map()
+  function enter(term: string) {
+    const words = term.split(" ")
+    const spelling = spellingOf(words)
+    const stem = stemOf(words)
+    const named = spellings.get(spelling) ?? new Map<number, number>()
+    stems.set(stem, (stems.get(stem) ?? new Set<string>()).add(spelling))
+    spellings.set(spelling, named)
+    entered.set(term, named)
+    return named
+  }
   concepts.forEach((concept, position) => {
-    for (const [words, weight] of termsOf(concept)) {
-      if (words.length === 0) continue
-      addTerm(spellings, spellingOf(words), position, weight)
-      // Stemming is the slow part, and most terms come many times.
-      if (stemmed.has(words.join())) continue
-      stemmed.add(words.join())
-      const stem = stemOf(words)
-      stems.set(
-        stem,
-        (stems.get(stem) ?? new Set<string>()).add(spellingOf(words)),
-      )
-    }
+    for (const [weight, terms] of termsOf(concept))
+      for (const term of terms) {
+        if (term === "") continue
+        const named = entered.get(term) ?? enter(term)
+        if (weight > (named.get(position) ?? 0)) named.set(position, weight)
+      }
   })
   return {
     concepts,
@@ -78,6 +74,12 @@ export function indexConcepts(concepts: Concept[]): SymbolIndex {
     alphabet: [...spellings.keys()].sort(),
   }
 }
+
+/** Whether the word stands for something, rather than only being among its keywords. */
+export const isName = ({ spellings }: SymbolIndex, word: string) =>
+  [...(spellings.get(word)?.values() ?? [])].some(
+    (weight) => weight >= WEIGHT.coreKeyword,
+  )
 
 export function spellingsStarting({ alphabet }: SymbolIndex, prefix: string) {
   let first = 0

@@ -1,6 +1,7 @@
 import { indexConcepts } from "@/core/symbolIndex"
+import type { Concept } from "@/core/symbols"
 import { browseSymbols, findSymbols, openingSearch } from "@/core/symbolSearch"
-import { wordsOf } from "@/core/symbolWords"
+import { stemOf, wordsOf } from "@/core/symbolWords"
 import * as fc from "fast-check"
 import earlyWords from "./fixtures/symbolEarlyWords.json"
 import { packedConcepts } from "./support/symbols"
@@ -9,6 +10,7 @@ const concepts = packedConcepts()
 const index = indexConcepts(concepts)
 const ids = (text: string) => findSymbols(index, text).map(({ id }) => id)
 const names = (text: string) => findSymbols(index, text).map(({ name }) => name)
+const conceptNamed = (name: string) => concepts.find((c) => c.name === name)!
 const anyConcept = fc.constantFrom(...concepts)
 
 test("200 early words each show their everyday meaning first", () => {
@@ -40,6 +42,13 @@ test.each([
   ["aeroplane", "airplane"],
   ["I want the banana!", "banana"],
   ["more juice", "juice"],
+  ["story time", "story"],
+  ["dry off", "dry"],
+  ["froggy", "frog"],
+  ["horsie", "horse"],
+  ["loudest", "loud"],
+  ["hungrier", "hungry"],
+  ["cheesecakes", "cake"],
 ])("%s finds what %s finds", (typed, plain) => {
   expect(ids(typed)[0]).toBeDefined()
   expect(ids(typed)[0]).toBe(ids(plain)[0])
@@ -60,6 +69,67 @@ test.each(["dog", "car", "ball", "tree", "hat", "book"])(
   "drawings of one thing do not crowd out the rest for %s",
   (word) => {
     expect(new Set(names(word).slice(0, 8)).size).toBeGreaterThanOrEqual(6)
+  },
+)
+
+test.each([
+  "banana",
+  "bananas",
+  "apple",
+  "milk",
+  "carrot",
+  "dog",
+  "duck",
+  "bus",
+  "pizza",
+  "bed",
+])("the first row for %s holds only the thing and its kinds", (word) => {
+  const thing = names(word)[0]!
+  const { category } = conceptNamed(thing)
+  const strays = names(word)
+    .slice(0, 4)
+    .filter(
+      (name) =>
+        !name.includes(thing) || conceptNamed(name).category !== category,
+    )
+  expect(strays).toEqual([])
+})
+
+test("a thing with four drawings leaves no room in the first row for a keyword match", () => {
+  const stemOfTerm = (term: string) => stemOf([wordsOf(term).join("")])
+  const wellDrawn = concepts.filter(
+    ({ name, ids }) => ids.length >= 4 && !name.includes(" "),
+  )
+  const strays = wellDrawn.flatMap(({ name }) => {
+    const stem = stemOfTerm(name)
+    const isNamedSo = ({ name, means, keywords, style }: Concept) =>
+      [
+        name,
+        ...wordsOf(name),
+        ...means,
+        ...(style === "core" ? keywords : []),
+      ].some((term) => stemOfTerm(term) === stem)
+    return names(name)
+      .slice(0, 4)
+      .filter((found) => !isNamedSo(conceptNamed(found)))
+      .map((found) => `${found} for ${name}`)
+  })
+  expect(wellDrawn.length).toBeGreaterThan(400)
+  expect(strays).toEqual([])
+})
+
+test.each([
+  ["dog", "hot dog"],
+  ["ball", "rice ball"],
+  ["cup", "egg cup"],
+])("a %s has kinds, but a %s is not one", (word, other) => {
+  expect(names(word).indexOf(other)).toBeGreaterThanOrEqual(8)
+})
+
+test.each(["ball", "cup", "hat"])(
+  "the first row for %s offers a choice",
+  (word) => {
+    expect(new Set(names(word).slice(0, 4)).size).toBeGreaterThanOrEqual(3)
   },
 )
 
