@@ -19,9 +19,11 @@ const MATCH = {
   exact: 1,
   inflected: 0.78,
   prefix: 0.3,
-  wholePhrase: 3,
+  wholePhrase: 6,
   besideTopic: 0.6,
 }
+/** Stems overreach ("friendly", "friends"), so a core keyword as typed beats any of them. */
+const STRONGEST_INFLECTED = WEIGHT.coreKeyword - 3
 const STYLE_BONUS = { core: 22, colour: 14, line: 0 }
 /** The share of its concept's score that a second drawing keeps, and each one after. */
 const REPEAT = { second: 0.5, later: 0.85 }
@@ -41,15 +43,15 @@ type Buckets = SymbolChoice[][]
 
 function match(index: SymbolIndex, words: string[]): Scores {
   const scores: Scores = new Map()
-  const credit = (spelling: string, share: number) =>
+  const credit = (spelling: string, share: number, most = Infinity) =>
     index.spellings.get(spelling)?.forEach((weight, concept) => {
-      if (weight * share > (scores.get(concept) ?? 0))
-        scores.set(concept, weight * share)
+      const score = Math.min(weight * share, most)
+      if (score > (scores.get(concept) ?? 0)) scores.set(concept, score)
     })
   const typed = spellingOf(words)
   credit(typed, MATCH.exact)
   for (const spelling of index.stems.get(stemOf(words)) ?? [])
-    credit(spelling, MATCH.inflected)
+    credit(spelling, MATCH.inflected, STRONGEST_INFLECTED)
   for (const spelling of spellingsStarting(index, typed))
     credit(spelling, MATCH.prefix)
   return scores
@@ -128,6 +130,9 @@ export function findSymbols(index: SymbolIndex, text: string) {
     )
   if (words.length > 1) add(match(index, words), MATCH.wholePhrase)
   const content = [...new Set(contentOf(words))]
+  // "brush my teeth" is the phrase "brush teeth".
+  if (content.length > 1 && content.length < words.length)
+    add(match(index, content), MATCH.wholePhrase / 2)
   const topic = topicOf(content)
   for (const word of content)
     add(matchWord(index, word), word === topic ? 1 : MATCH.besideTopic)

@@ -27,6 +27,13 @@ test("every core symbol comes first for its own name", () => {
   )
 })
 
+test("every everyday meaning leads the results for its word", () => {
+  const outranked = concepts
+    .flatMap(({ means }) => means)
+    .filter((word) => !conceptNamed(names(word)[0]!).means.includes(word))
+  expect(outranked).toEqual([])
+})
+
 test.each([
   ["PIÑATA", "pinata"],
   ["icecream", "ice cream"],
@@ -42,6 +49,9 @@ test.each([
   ["aeroplane", "airplane"],
   ["I want the banana!", "banana"],
   ["more juice", "juice"],
+  ["brush my teeth", "brush teeth"],
+  ["friends", "friend"],
+  ["threw", "throw"],
   ["story time", "story"],
   ["dry off", "dry"],
   ["froggy", "frog"],
