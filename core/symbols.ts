@@ -63,12 +63,15 @@ export const LEADING_SHARDS = [...LEADING_SETS].flatMap(([set, count]) =>
   Array.from({ length: count }, (_, number) => `${set}${number}`),
 )
 
-/** Follows from the id alone, so drawing a symbol needs no index. */
+/**
+ * Follows from the id alone, so drawing a symbol needs no index. Sets that use
+ * the same key for a thing share a shard, since a search shows them together.
+ */
 export function shardOf(symbolId: string) {
+  const { set, key } = splitId(symbolId)
   let hash = 0
-  for (let at = 0; at < symbolId.length; at++)
-    hash = (hash * 131 + symbolId.charCodeAt(at)) % 1_000_003
-  const { set } = splitId(symbolId)
+  for (let at = 0; at < key.length; at++)
+    hash = (hash * 131 + key.charCodeAt(at)) % 1_000_003
   const count = LEADING_SETS.get(set)
   return count ? `${set}${hash % count}` : `other${hash % OTHER_SHARD_COUNT}`
 }

@@ -56,7 +56,8 @@ const tryDrawing = (symbolId: string) =>
   loadDrawing(symbolId).catch(() => undefined)
 
 export function useDrawing(symbolId: string) {
-  const loaded = useLoaded(symbolId, tryDrawing)
+  const ready = inMemory(symbolId)
+  const loaded = useLoaded(ready ? undefined : symbolId, tryDrawing)
   // A recycled grid cell must never show its previous picture.
-  return loaded?.key === symbolId ? loaded.value : inMemory(symbolId)
+  return ready ?? (loaded?.key === symbolId ? loaded.value : undefined)
 }
