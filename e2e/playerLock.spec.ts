@@ -92,7 +92,7 @@ test("once the Player is left, browser Back is the builder's again", async ({
   await control(page, "Exit player").dispatchEvent("click")
   await page.waitForFunction(() => !history.state?.playerGuard)
   await page.goBack()
-  await expect(page).toHaveURL(/favicon/)
+  await expect(page).toHaveURL(/icon-192/)
 })
 
 test("the screen stays awake in the Player, and only there", async ({

@@ -86,7 +86,8 @@ export async function openWithScene(
   options: Parameters<typeof sceneFixture>[0] = {},
 ) {
   const { records, files, document } = sceneFixture(options)
-  await page.goto("/favicon.ico")
+  // On the app's origin, but without starting the app.
+  await page.goto("/icon-192.png")
   for (const file of files) await storeFile(page, file)
   for (const [key, text] of Object.entries(records))
     await storeRecordText(page, key, text)
