@@ -2,6 +2,7 @@ import { TOUCH_TARGET } from "@/core/limits"
 import type { ComponentRef, Ref } from "react"
 import { Pressable, StyleSheet } from "react-native"
 import type { PressableProps, StyleProp, View, ViewStyle } from "react-native"
+import useDeliberatePress from "./useDeliberatePress"
 
 export interface TappableProps extends Omit<
   PressableProps,
@@ -16,19 +17,22 @@ export interface TappableProps extends Omit<
 export default function Tappable({
   role = "button",
   style,
+  onPress,
   ...rest
 }: TappableProps) {
+  const press = useDeliberatePress(onPress, rest["aria-label"])
   // In browsers, Space presses only what has the button role.
   const spaceKey = role !== "button" && {
     onKeyDown(event: { nativeEvent: { key: string }; preventDefault(): void }) {
       if (event.nativeEvent.key !== " " || rest.disabled) return
       event.preventDefault()
-      rest.onPress()
+      onPress()
     },
   }
   return (
     <Pressable
       role={role}
+      onPress={press}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -28,3 +28,5 @@ export function clockTime(ms: number) {
   const seconds = Math.floor(ms / 1000)
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`
 }
+
+export const inSeconds = (ms: number) => `${(ms / 1000).toFixed(1)} seconds`

@@ -7,6 +7,7 @@ import {
   openMicrophone,
   type OpenMicrophone,
 } from "@/device/microphone"
+import { askBeforeUnloading } from "@/device/unloading"
 import { AppState } from "react-native"
 import { create } from "zustand"
 import { draftActions } from "./draft"
@@ -104,7 +105,9 @@ function watch(microphone: OpenMicrophone) {
   const appState = AppState.addEventListener("change", (state) => {
     if (state === "background") interrupt()
   })
+  const stopAsking = askBeforeUnloading()
   return () => {
+    stopAsking()
     clearInterval(timer)
     appState.remove()
   }

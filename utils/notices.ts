@@ -12,6 +12,8 @@ export function showNotice(message: string, advice?: string) {
   })
 }
 
+export const hideNotice = () => Toast.hide()
+
 export function showFailure(error: unknown) {
   const { message, advice } = asRefusal(error)
   showNotice(message, advice)

@@ -2,6 +2,7 @@ import { CLIP_LIMIT_MS, LOW_STORAGE_BYTES, megabytes } from "@/core/limits"
 import { clockTime } from "@/core/text"
 import { mediaFiles } from "@/device/mediaFiles"
 import type { PickedFile } from "@/device/picker"
+import { askBeforeUnloading } from "@/device/unloading"
 import { useEffect, useRef, useState } from "react"
 import { AppState } from "react-native"
 import AppText from "../AppText"
@@ -40,6 +41,7 @@ export default function FilmScreen({ onFilmed, onFailure, onBack }: Props) {
     }, 200)
     return () => clearInterval(timer)
   }, [isFilming])
+  useEffect(() => (isFilming ? askBeforeUnloading() : undefined), [isFilming])
 
   function start() {
     setPhase("filming")

@@ -12,6 +12,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from "react"
 import { ActivityIndicator, StyleSheet, View } from "react-native"
 import AppText from "../AppText"
 import Button from "../Button"
+import Confirm from "../Confirm"
 import MediaImage from "../MediaImage"
 import Note from "../Note"
 import PhotoSources from "../Scene/PhotoSources"
@@ -41,6 +42,9 @@ export default function PhotoIntake({
     "review" | "choose" | "refused" | "camera" | "busy" | "turning"
   >(opening?.camera || opening?.picked ? "busy" : "review")
   const [problem, setProblem] = useState<Refusal>()
+  // A picked photo is still in the library; any other exists only here.
+  const [wasPicked, setWasPicked] = useState(!!opening?.picked)
+  const [asking, setAsking] = useState(false)
 
   function settle(error?: unknown) {
     setProblem(error === undefined ? undefined : asRefusal(error))
@@ -53,7 +57,8 @@ export default function PhotoIntake({
       setProblem(undefined)
       setStep(granted ? "camera" : "refused")
     }, settle)
-  function takeIn(file: { uri: string }) {
+  function takeIn(file: { uri: string }, picked: boolean) {
+    setWasPicked(picked)
     setProblem(undefined)
     setStep("busy")
     void prepare(file)
@@ -71,7 +76,20 @@ export default function PhotoIntake({
   }
 
   return (
-    <Screen title={title} onBack={leave}>
+    <Screen
+      title={title}
+      onBack={prepared && !wasPicked ? () => setAsking(true) : leave}
+    >
+      {asking && (
+        <Confirm
+          title="Discard this photo?"
+          detail="It is not saved anywhere else."
+          confirmLabel="Discard"
+          cancelLabel="Keep it"
+          onCancel={() => setAsking(false)}
+          onConfirm={leave}
+        />
+      )}
       {problem && (
         <Note problem message={problem.message} advice={problem.advice} />
       )}
@@ -86,7 +104,10 @@ export default function PhotoIntake({
           <AppText>Getting the photo ready…</AppText>
         </View>
       : step === "camera" ?
-        <PhotoCamera onTaken={takeIn} onFailure={settle} />
+        <PhotoCamera
+          onTaken={(file) => takeIn(file, false)}
+          onFailure={settle}
+        />
       : prepared && (step === "review" || step === "turning") ?
         <>
           <View style={styles.photo}>
@@ -123,7 +144,10 @@ export default function PhotoIntake({
             Choose a moment that matters: familiar people doing something
             together work best.
           </AppText>
-          <PhotoSources onCamera={openCamera} onPicked={takeIn} />
+          <PhotoSources
+            onCamera={openCamera}
+            onPicked={(file) => takeIn(file, true)}
+          />
         </>
       }
     </Screen>

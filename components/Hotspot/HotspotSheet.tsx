@@ -79,8 +79,11 @@ export default function HotspotSheet({
         draftActions.discard
       : () => draftActions.deleteHotspot(id),
     )
-  const askOrLeave = (how: "cancel" | "delete") =>
-    draft.newMedia.length > 0 || isRecording ? setAsking(how) : leave(how)
+  function askOrLeave(how: "cancel" | "delete") {
+    if (draft.newMedia.length === 0 && !isRecording) return leave(how)
+    void recordingActions.stop()
+    setAsking(how)
+  }
 
   return (
     <Sheet

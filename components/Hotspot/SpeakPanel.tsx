@@ -1,6 +1,6 @@
 import { CLIP_LIMIT_MS } from "@/core/limits"
 import type { MediaAsset } from "@/core/media"
-import { clockTime } from "@/core/text"
+import { clockTime, inSeconds } from "@/core/text"
 import { playOnce } from "@/device/sound"
 import { useMediaUri } from "@/stores/media"
 import { recordingActions, useRecording } from "@/stores/recording"
@@ -101,8 +101,8 @@ export default function SpeakPanel({
           {phase !== "idle" ?
             "One moment…"
           : audio ?
-            `Message: ${((audio.durationMs ?? 0) / 1000).toFixed(1)} seconds`
-          : "Say it the way the communicator would."}
+            `Message: ${inSeconds(audio.durationMs ?? 0)}`
+          : "Say it the way your child would."}
         </AppText>
       }
       {refused && <AccessOff to="Microphone" />}

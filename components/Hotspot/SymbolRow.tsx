@@ -1,4 +1,5 @@
 import type { Hotspot } from "@/core/scene"
+import { recordingActions } from "@/stores/recording"
 import { useColors } from "@/utils/theme"
 import Shapes from "lucide-react-native/icons/shapes"
 import { useState } from "react"
@@ -28,7 +29,11 @@ export default function SymbolRow({
         label="Choose symbol"
         icon={Shapes}
         style={sheetStyles.grow}
-        onPress={() => setChoosing(true)}
+        onPress={() => {
+          // The picker would hide a microphone that is still on.
+          void recordingActions.stop()
+          setChoosing(true)
+        }}
       />
       {choosing && (
         <Overlay label="Symbol Picker" onClose={close}>

@@ -4,7 +4,7 @@ import { clockTime } from "@/core/text"
 import { pickFile, type PickedFile } from "@/device/picker"
 import { attachVideo } from "@/stores/draft"
 import { useMediaUri } from "@/stores/media"
-import { showNotice } from "@/utils/notices"
+import { hideNotice, showNotice } from "@/utils/notices"
 import Images from "lucide-react-native/icons/images"
 import Play from "lucide-react-native/icons/play"
 import Video from "lucide-react-native/icons/video"
@@ -33,11 +33,12 @@ export default function VideoPanel({
   function fail(error: unknown) {
     const refusal = asRefusal(error)
     showNotice(refusal.message)
-    setAdvice(refusal.advice ?? "No video was added.")
+    setAdvice(refusal.advice ?? "")
     rest()
   }
   function attach(file: PickedFile | null) {
     if (!file) return
+    hideNotice()
     setAdvice(undefined)
     setStep("checking")
     attachVideo(hotspotId, file).then(rest, fail)
@@ -77,7 +78,9 @@ export default function VideoPanel({
           `Video: ${clockTime(video.durationMs ?? 0)}`
         : "Up to one minute long."}
       </AppText>
-      {advice && <Note problem message={advice} />}
+      {advice !== undefined && (
+        <Note problem message="That video was not added" advice={advice} />
+      )}
       {step === "filming" && (
         <Overlay label="New video" onClose={rest}>
           <FilmScreen onFilmed={attach} onFailure={fail} onBack={rest} />
