@@ -11,6 +11,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { StatusBar } from "expo-status-bar"
 import { useEffect, useState } from "react"
+import { AppState } from "react-native"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 import { guardScreen, rootNavigation } from "./guardScreen"
 import type { StackRoutes } from "./routes"
@@ -42,6 +43,9 @@ const afterFirstScreen = () =>
     loadSync().then((sync) => sync.startSync()),
   ])
 
+const rememberScreens = () =>
+  rememberPlace(rootNavigation.getRootState()?.routes ?? [])
+
 export default function App() {
   const colors = useColors()
   const [initialState] = useState(() => ({
@@ -51,6 +55,11 @@ export default function App() {
     const timer = setTimeout(afterFirstScreen, SETTLE_MS)
     return () => clearTimeout(timer)
   }, [])
+  // Another tab may have stored its own place since, and a reload must return here.
+  useEffect(() => {
+    const watch = AppState.addEventListener("change", rememberScreens)
+    return () => watch.remove()
+  }, [])
 
   return (
     <SafeAreaProvider>
@@ -58,7 +67,7 @@ export default function App() {
       <NavigationContainer
         ref={rootNavigation}
         initialState={initialState}
-        onStateChange={(state) => rememberPlace(state?.routes ?? [])}
+        onStateChange={rememberScreens}
         documentTitle={{ enabled: false }}
         theme={{
           ...DefaultTheme,

@@ -25,6 +25,8 @@ export interface PlayerSession {
   /** Counts activations, so that a repeated one pulses anew. */
   activations: number
   inBackground: boolean
+  /** The scene was edited elsewhere, and its new version is being readied. */
+  reopening: boolean
   choseAt: number
   steppedAt: number
 }
@@ -33,7 +35,7 @@ export type PlayerEvent =
   | { type: "arrive"; visit: Visit }
   | { type: "choose"; stop: Stop }
   | { type: "select" | "step" | "wake" | "tick" | "finish" }
-  | { type: "background" | "foreground" }
+  | { type: "background" | "foreground" | "reopen" }
 
 export type PlayerEffect =
   | { type: "perform"; hotspot: Hotspot }
@@ -57,6 +59,7 @@ export const NEW_SESSION: PlayerSession = {
   acting: null,
   activations: 0,
   inBackground: false,
+  reopening: false,
   choseAt: -Infinity,
   steppedAt: -Infinity,
 }
@@ -75,8 +78,17 @@ const isOpening = (acting: Stop | null) =>
 const isShowingVideo = (acting: Stop | null) =>
   acting !== BACK && acting?.actionType === "video"
 
-export const takesInput = ({ visit, acting, inBackground }: PlayerSession) =>
-  !!visit && !inBackground && !isOpening(acting) && !isShowingVideo(acting)
+export const takesInput = ({
+  visit,
+  acting,
+  inBackground,
+  reopening,
+}: PlayerSession) =>
+  !!visit &&
+  !inBackground &&
+  !reopening &&
+  !isOpening(acting) &&
+  !isShowingVideo(acting)
 
 const scansByItself = ({ accessMode }: AccessRules) =>
   accessMode === "oneSwitch" || accessMode === "touchAnywhere"
@@ -154,7 +166,19 @@ export function playerStep(
 
   switch (event.type) {
     case "arrive":
-      return fromFirstStop({ ...session, visit: event.visit }, rules, now)
+      return fromFirstStop(
+        { ...session, visit: event.visit, reopening: false },
+        rules,
+        now,
+      )
+    case "reopen": {
+      if (!session.visit) return { session }
+      const { document, history } = session.visit
+      return {
+        session: { ...session, reopening: true, scan: holdScan(scan.index) },
+        effect: { type: "open", sceneId: document.scene.id, history },
+      }
+    }
     case "finish":
       if (!acting) return { session }
       if (scansByItself(rules)) return fromFirstStop(session, rules, now)

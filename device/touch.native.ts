@@ -4,8 +4,9 @@ import type * as web from "./touch"
 const eachFinger =
   (report: (finger: web.Finger) => void) =>
   ({ nativeEvent }: GestureResponderEvent) => {
+    const isFirst = nativeEvent.touches.length <= 1
     for (const { identifier, pageX, pageY } of nativeEvent.changedTouches)
-      report({ id: Number(identifier), left: pageX, top: pageY })
+      report({ id: Number(identifier), isFirst, left: pageX, top: pageY })
   }
 
 export const fingerProps: typeof web.fingerProps = (listener) =>

@@ -3,6 +3,8 @@ import type { PointerEvent, SyntheticEvent, UIEvent } from "react"
 
 export interface Finger extends ScreenPoint {
   id: number
+  /** At touch-down: no other finger is on the screen. */
+  isFirst: boolean
 }
 export type FingerListener = Record<
   "onDown" | "onMove" | "onUp" | "onCancel",
@@ -12,13 +14,19 @@ export type FingerListener = Record<
 // Some screen readers send a touch and a click together, for one activation.
 let justLifted = false
 
-const fingerOf = ({ pointerId, clientX, clientY }: PointerEvent) => ({
+const fingerOf = ({
+  pointerId,
+  isPrimary,
+  clientX,
+  clientY,
+}: PointerEvent) => ({
   id: pointerId,
+  isFirst: isPrimary,
   left: clientX,
   top: clientY,
 })
 
-const prevent = (event: SyntheticEvent) => {
+const prevent = (event: SyntheticEvent | Event) => {
   if (event.cancelable) event.preventDefault()
 }
 
@@ -37,8 +45,10 @@ export const fingerProps = (listener: FingerListener): object => ({
     listener.onUp(fingerOf(event))
   },
   onPointerCancel: (event: PointerEvent) => listener.onCancel(fingerOf(event)),
-  // No click may follow, on whatever the touch has opened.
-  onTouchEnd: prevent,
+  // No click may follow, on whatever the touch has opened. The touched element
+  // may be gone by then, and only a listener of its own still hears the lift.
+  onTouchStart: ({ target }: SyntheticEvent) =>
+    target.addEventListener("touchend", prevent),
   // No control may take the focus, or a later key would press it.
   onMouseDown: prevent,
 })

@@ -1,5 +1,6 @@
 import { control, expect, fingers, press, test } from "./support/app"
 import { centreOf, playScene } from "./support/player"
+import { openWithScene } from "./support/storage"
 
 const photo = (page) => page.getByTestId("scene-photo")
 
@@ -110,4 +111,57 @@ test("the screen stays awake in the Player, and only there", async ({
   await expect.poll(() => page.evaluate("wakeLocks")).toBe(1)
   await control(page, "Exit player").dispatchEvent("click")
   await expect.poll(() => page.evaluate("wakeLocks")).toBe(0)
+})
+
+test("the finger that opened the lock presses nothing as it lifts", async ({
+  page,
+}) => {
+  await openWithScene(page)
+  await press(page, "Edit scene")
+  const overDone = await centreOf(control(page, "Done"))
+  await press(page, "Preview")
+  await expect(control(page, "Exit player")).toBeVisible()
+  await page.evaluate(() =>
+    addEventListener("click", () => (window.clicked = true), true),
+  )
+  const send = await fingers(page)
+  await send("touchStart", overDone)
+  await expect(control(page, "Done")).toBeVisible()
+  await send("touchEnd")
+  await control(page, "Rename").press("F2")
+  expect(await page.evaluate("window.clicked")).toBeUndefined()
+})
+
+test("a hand that rests across the corner does not exit", async ({ page }) => {
+  await page.clock.install()
+  await playScene(page)
+  const corner = await centreOf(control(page, "Exit player"))
+  const palm = { x: 300, y: 120 }
+  const send = await fingers(page)
+  for (const [first, second] of [
+    [corner, palm],
+    [palm, corner],
+  ]) {
+    await send("touchStart", first)
+    await send("touchStart", first, second)
+    await expect(page.getByRole("progressbar")).not.toBeAttached()
+    await page.clock.runFor(4000)
+    await send("touchEnd")
+    await expect(control(page, "Exit player")).toBeVisible()
+  }
+})
+
+test("a reload stays in the Player, wherever another tab has been", async ({
+  page,
+  context,
+}) => {
+  await openWithScene(page)
+  const secondTab = await context.newPage()
+  await secondTab.goto("/")
+  await press(page, "Kitchen")
+  await expect(photo(page)).toBeVisible()
+  await press(secondTab, "Edit scene")
+  await press(secondTab, "Done")
+  await page.reload()
+  await expect(control(page, "Exit player")).toBeVisible()
 })

@@ -184,3 +184,11 @@ test("settings persist", async ({ page }) => {
     repeatFilterMs: 250,
   })
 })
+
+test("Tab and Enter from an unmapped switch say nothing", async ({ page }) => {
+  await playScene(page, { settings: { ...TWO_SWITCH, switch2Key: "Digit3" } })
+  for (const key of ["Tab", "Tab", "Enter"]) await page.keyboard.press(key)
+  await expect(page.getByTestId("hotspot-pulse")).toHaveCount(0)
+  await page.keyboard.press("3")
+  await expectHeard(page, 0)
+})

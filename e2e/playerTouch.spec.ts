@@ -15,7 +15,7 @@ import {
   centreOf,
   playScene,
 } from "./support/player"
-import { openWithScene, removeStoredFile } from "./support/storage"
+import { openWithScene, removeStoredFile, storedScene } from "./support/storage"
 
 const LINK = {
   actionType: "link",
@@ -205,4 +205,34 @@ test("500 activations and 200 trips leave no sound, element or object behind", a
     expect(after[kind] - before[kind], kind).toBeLessThan(100)
   await control(page, "Spot 2").tap()
   await expect.poll(async () => (await heard(page)).at(-1)).toBe(pitchOf(1))
+})
+
+test("an edit from elsewhere waits for the message to end, then takes effect", async ({
+  page,
+  context,
+}) => {
+  await openWithScene(page, {
+    hotspots: [{}, {}, { actionType: "video" }],
+    seconds: 4,
+  })
+  const secondTab = await context.newPage()
+  await secondTab.goto("/")
+  await press(secondTab, "Edit scene")
+  await press(secondTab, "Spot 2")
+  await press(page, "Kitchen")
+  await control(page, "Spot 1").tap()
+  await press(secondTab, "Delete hotspot")
+  await expect
+    .poll(async () => (await storedScene(page)).hotspots)
+    .toHaveLength(2)
+  await expect(control(page, "Spot 2")).toHaveCount(0)
+  expect(await heard(page)).toEqual([pitchOf(0)])
+  await expect.poll(() => sounding(page), { timeout: 1000 }).toBeNull()
+  await control(page, "Spot 3").tap()
+  await expect(control(page, "Close video")).toBeVisible()
+})
+
+test("a scene with nothing to play says so", async ({ page }) => {
+  await playScene(page, { hotspots: 0 })
+  await expect(page.getByText("This scene has nothing to play")).toBeVisible()
 })

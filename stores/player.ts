@@ -7,7 +7,7 @@ import { AppState } from "react-native"
 import { createStore } from "zustand"
 import { markOpened } from "./library"
 import { prepareScene, releaseClips, type SceneMedia } from "./playerMedia"
-import { findScene } from "./scenes"
+import { findScene, scenesRecord } from "./scenes"
 import { settingsRecord } from "./settings"
 
 /** How long a hotspot with only a symbol pulses. */
@@ -24,6 +24,7 @@ export function createPlayer() {
   let stopSound: StopSound | undefined
   let scanTimer: ReturnType<typeof setTimeout> | undefined
   let openings = 0
+  let sceneMayHaveChanged = false
 
   const finish = () => send({ type: "finish" })
 
@@ -43,6 +44,16 @@ export function createPlayer() {
     media = prepared.media
     const { hotspots } = prepared
     send({ type: "arrive", visit: { document, hotspots, history } })
+  }
+
+  /** Takes up an edit from sync or another tab, whose old files are gone, once nothing is playing. */
+  function followEdit() {
+    const { visit, acting, reopening } = store.getState()
+    if (!sceneMayHaveChanged || !visit || acting || reopening) return
+    sceneMayHaveChanged = false
+    const { scene, editId } = visit.document
+    const stored = findScene(scene.id)
+    if (stored && stored.editId !== editId) send({ type: "reopen" })
   }
 
   function run(effect: PlayerEffect) {
@@ -69,6 +80,7 @@ export function createPlayer() {
         scanTimer = setTimeout(() => send({ type: "tick" }), dueAt - now)
     }
     store.setState(session, true)
+    followEdit()
   }
 
   /** Opens the first scene. Call the result to stop everything. */
@@ -77,11 +89,16 @@ export function createPlayer() {
     const watch = AppState.addEventListener("change", (state) =>
       send({ type: state === "active" ? "foreground" : "background" }),
     )
+    const unsubscribe = scenesRecord.subscribe(() => {
+      sceneMayHaveChanged = true
+      followEdit()
+    })
     markOpened(sceneId)
     void open(sceneId, [])
     return () => {
       openings++
       watch.remove()
+      unsubscribe()
       clearTimeout(scanTimer)
       run({ type: "silence" })
       store.setState(NEW_SESSION, true)

@@ -46,7 +46,8 @@ export default function ScenePlayer({ sceneId, onExit }: Props) {
         if (key === EXIT_KEY) exitHold.begin(EXIT_KEY)
         const type = switchAction(key, player.settings)
         if (type) player.send({ type })
-        return !!type
+        // While scanning no other key may act, as Tab and Enter would on a hotspot.
+        return player.settings.accessMode !== "touch"
       },
       onRelease: (code = EXIT_KEY) => exitHold.end(code),
     },

@@ -27,6 +27,7 @@ export default function useExitHold(onExit: () => void) {
   return {
     isHeld: !!hold,
     begin: (holder: Holder) => setHold({ holder }),
+    cancel: () => setHold(undefined),
     end: (holder: Holder) =>
       setHold((now) => (now?.holder === holder ? undefined : now)),
   }

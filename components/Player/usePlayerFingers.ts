@@ -37,7 +37,9 @@ export default function usePlayerFingers(
   return {
     onDown(finger) {
       forget(finger)
-      if (inCorner(finger)) exitHold.begin(finger.id)
+      // A hand that rests across the corner must not open the lock.
+      if (!finger.isFirst) exitHold.cancel()
+      else if (inCorner(finger)) exitHold.begin(finger.id)
       const session = store.getState()
       const { visit } = session
       if (!visit || !layout || !takesInput(session)) return

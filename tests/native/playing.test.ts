@@ -182,6 +182,14 @@ describe("the lock", () => {
     expect(phone.leftApp).toBe(process.env.EXPO_OS === "android")
   })
 
+  test("holds against a hand that rests across the corner", async () => {
+    await play()
+    await finger("Start", CORNER)
+    await finger("Start", BLANK, [CORNER])
+    await wait(4000)
+    expect(inPlayer()).toBe(true)
+  })
+
   test("opens to a screen reader's named action, but not to the system's switch press", async () => {
     await play()
     const { props } = control("Exit player")

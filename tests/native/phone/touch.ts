@@ -8,14 +8,17 @@ export function centreOf(name) {
   return { pageX: left + width / 2, pageY: top + height / 2 }
 }
 
-/** One finger on the Player. `phase` is Start, Move, End or Cancel. */
-export function finger(phase, point) {
+/** One finger on the Player, beside any `resting` ones. `phase` is Start, Move, End or Cancel. */
+export function finger(phase, point, resting = []) {
   const surface = screen.getByTestId("player-surface", {
     includeHiddenElements: true,
   })
-  const changedTouches = [{ identifier: 0, ...point }]
+  const changedTouches = [{ identifier: resting.length, ...point }]
+  const touches = [...resting, ...changedTouches]
   return happen(() =>
-    surface.props[`onTouch${phase}`]({ nativeEvent: { changedTouches } }),
+    surface.props[`onTouch${phase}`]({
+      nativeEvent: { changedTouches, touches },
+    }),
   )
 }
 
