@@ -14,8 +14,10 @@ function parse(address = "") {
 const serverAddressSchema = string()
   .transform((typed: string) => {
     const text = typed.trim()
+    const isLocal = LOOPBACK.test(parse(`http://${text}`)?.hostname ?? "")
+    const scheme = isLocal ? "http" : "https"
     const address =
-      text === "" || text.includes("://") ? text : `https://${text}`
+      text === "" || text.includes("://") ? text : `${scheme}://${text}`
     return address.replace(/\/+$/, "")
   })
   .required("Enter the server's address")

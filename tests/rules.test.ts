@@ -1,14 +1,18 @@
 import catalogue from "@/assets/library/scenes.json"
+import { fellThrough } from "@/core/doubleTap"
 import { hotspotAt } from "@/core/geometry"
 import { faultOf } from "@/core/hotspotFaults"
 import { checkPhoto, checkVideoLength, checkVideoSize } from "@/core/intake"
 import { libraryDocument } from "@/core/library"
 import { decodeRecord } from "@/core/records"
+import { hotspotsOnlyIn } from "@/core/sceneDifference"
+import { putHotspot, removeHotspot } from "@/core/sceneEdits"
 import { INITIAL_SETTINGS, settingsSchema } from "@/core/settings"
 import { labelSchema } from "@/core/text"
 import { voiceStart } from "@/core/voice"
 import * as fc from "fast-check"
 import { existsSync } from "node:fs"
+import { sceneFixture } from "./support/scenes"
 
 test.each(["👨‍👩‍👧", "é", "ك", "語"])(
   "a label holds 30 of %s and no more",
@@ -91,3 +95,27 @@ test.each(catalogue.map(libraryDocument))(
     ).toEqual([])
   },
 )
+
+test("only a quick tap in the same place, on something new, has fallen through", () => {
+  const stop = { target: "Stop", at: 0, left: 100, top: 500 }
+  const again = { target: "Re-record", at: 250, left: 105, top: 495 }
+  expect(fellThrough(stop, again)).toBe(true)
+  for (const change of [{ target: "Stop" }, { at: 600 }, { left: 200 }])
+    expect(fellThrough(stop, { ...again, ...change })).toBe(false)
+})
+
+test("two versions of a scene are told apart by the hotspots that differ", () => {
+  const { document } = sceneFixture({ hotspots: 4 })
+  const [first, , third] = document.hotspots
+  const take = { ...document.media.at(-1), id: "new", durationMs: 2500 }
+  const edited = putHotspot(
+    removeHotspot(document, first.id),
+    { ...third, audioId: "new" },
+    [take],
+  )
+  expect(hotspotsOnlyIn(edited, document)).toEqual(["Spot 3 (2.5 seconds)"])
+  expect(hotspotsOnlyIn(document, edited)).toEqual([
+    "Spot 1 (0.5 seconds)",
+    "Spot 3 (0.5 seconds)",
+  ])
+})

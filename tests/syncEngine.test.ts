@@ -149,3 +149,13 @@ test.each([
     }),
   ).toBe(accepted)
 })
+
+test.each([
+  ["127.0.0.1:8787", "http://127.0.0.1:8787"],
+  ["localhost:8787/", "http://localhost:8787"],
+  ["localhost.example.org", "https://localhost.example.org"],
+])("the address %j, typed without a scheme, means %s", (typed, address) => {
+  expect(signInSchema.cast({ address: typed }, { assert: false }).address).toBe(
+    address,
+  )
+})

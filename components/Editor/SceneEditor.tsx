@@ -15,7 +15,7 @@ import SquarePlus from "lucide-react-native/icons/square-plus"
 import Trash from "lucide-react-native/icons/trash"
 import Undo from "lucide-react-native/icons/undo-2"
 import { useState } from "react"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet, useWindowDimensions, View } from "react-native"
 import { SafeAreaView } from "react-native-safe-area-context"
 import Button, { type ButtonProps } from "../Button"
 import Header from "../Header"
@@ -25,6 +25,8 @@ import ReplacePhoto from "./ReplacePhoto"
 import ScanOrderDialog from "./ScanOrderDialog"
 import Toolbar from "./Toolbar"
 import Workbench from "./Workbench"
+
+const LOW_SCREEN = 600
 
 interface Props {
   document: SceneDocument
@@ -39,6 +41,8 @@ export default function SceneEditor({ document, onPreview, onDone }: Props) {
   const { past, future } = useUndoSteps(document)
   const [outlined, setOutlined] = useState(true)
   const [task, setTask] = useState<"order" | "rename" | "photo" | "delete">()
+  // Under the sheet it holds only the name, and a low screen needs the room.
+  const hasHeader = useWindowDimensions().height >= LOW_SCREEN || !draft
   const endTask = () => setTask(undefined)
 
   if (task === "photo")
@@ -83,18 +87,23 @@ export default function SceneEditor({ document, onPreview, onDone }: Props) {
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.surface }]}>
-      <Header
-        title={scene.name}
-        actions={
-          !draft && (
-            <>
-              <Button label="Preview" icon={Play} onPress={onPreview} />
-              <Button label="Done" look="primary" onPress={onDone} />
-            </>
-          )
-        }
-      />
-      <SafeAreaView edges={["left", "right", "bottom"]} style={styles.fill}>
+      {hasHeader && (
+        <Header
+          title={scene.name}
+          actions={
+            !draft && (
+              <>
+                <Button label="Preview" icon={Play} onPress={onPreview} />
+                <Button label="Done" look="primary" onPress={onDone} />
+              </>
+            )
+          }
+        />
+      )}
+      <SafeAreaView
+        edges={hasHeader ? ["left", "right", "bottom"] : undefined}
+        style={styles.fill}
+      >
         <Workbench document={document} draft={draft} outlined={outlined} />
         {!draft && <Toolbar tools={tools} />}
       </SafeAreaView>

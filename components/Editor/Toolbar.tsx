@@ -1,10 +1,13 @@
 import { SPACE, useColors } from "@/utils/theme"
-import { ScrollView, StyleSheet } from "react-native"
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native"
 import Button, { type ButtonProps } from "../Button"
+
+const ONE_ROW_WIDTH = 660
 
 /** Wraps onto as many rows as the screen and the text size need. */
 export default function Toolbar({ tools }: { tools: ButtonProps[] }) {
   const colors = useColors()
+  const minWidth = useWindowDimensions().width < ONE_ROW_WIDTH ? "25%" : "12.5%"
   return (
     <ScrollView
       style={[styles.bar, { backgroundColor: colors.surfaceContainer }]}
@@ -15,7 +18,7 @@ export default function Toolbar({ tools }: { tools: ButtonProps[] }) {
           key={tool.label}
           layout="stacked"
           look="plain"
-          style={styles.tool}
+          style={[styles.tool, { minWidth }]}
           {...tool}
         />
       ))}
@@ -31,5 +34,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     padding: SPACE.xs,
   },
-  tool: { flexGrow: 1, minWidth: 86, maxWidth: 180, minHeight: 56 },
+  tool: { paddingHorizontal: 0, minHeight: 56 },
 })

@@ -82,8 +82,10 @@ export default function AccountChoice({ question, onClose }: Props) {
       }
     >
       <AppText>{detail}</AppText>
-      {local && <DeviceVersion document={local} />}
-      {remote && <AccountVersion key={remote.revision} remote={remote} />}
+      {local && <DeviceVersion document={local} rival={remote?.document} />}
+      {remote && (
+        <AccountVersion key={remote.revision} remote={remote} rival={local} />
+      )}
     </Dialog>
   )
 }

@@ -1,4 +1,5 @@
 import type { SceneDocument } from "@/core/scene"
+import { hotspotsOnlyIn } from "@/core/sceneDifference"
 import type { RemoteScene } from "@/core/syncProtocol"
 import { countOf } from "@/core/text"
 import { mediaFiles } from "@/device/mediaFiles"
@@ -13,10 +14,15 @@ import AppText from "../AppText"
 interface Props {
   place: string
   document: SceneDocument
+  /** The version on the other side, if there is one. */
+  rival?: SceneDocument | null
   picture?: string | null
 }
 
-function Version({ place, document: { scene, hotspots }, picture }: Props) {
+function Version({ place, document, rival, picture }: Props) {
+  const { scene, hotspots } = document
+  const differing =
+    rival?.scene.id === scene.id ? hotspotsOnlyIn(document, rival) : []
   const edited = new Date(scene.updatedAt).toLocaleString(undefined, {
     dateStyle: "medium",
     timeStyle: "short",
@@ -35,19 +41,35 @@ function Version({ place, document: { scene, hotspots }, picture }: Props) {
         </AppText>
         <AppText variant="strong">{scene.name}</AppText>
         <AppText variant="caption">{`${countOf(hotspots.length, "hotspot")}, edited ${edited}`}</AppText>
+        {differing.length > 0 && (
+          <AppText variant="caption">
+            Different here: {differing.join(", ")}
+          </AppText>
+        )}
       </View>
     </View>
   )
 }
 
-export function DeviceVersion({ document }: Pick<Props, "document">) {
+export function DeviceVersion({
+  document,
+  rival,
+}: Pick<Props, "document" | "rival">) {
   const picture = useMediaUri(document.scene.thumbnailUri)
   return (
-    <Version place="On this device" document={document} picture={picture} />
+    <Version
+      place="On this device"
+      document={document}
+      rival={rival}
+      picture={picture}
+    />
   )
 }
 
-export function AccountVersion({ remote }: { remote: RemoteScene }) {
+export function AccountVersion({
+  remote,
+  rival,
+}: Pick<Props, "rival"> & { remote: RemoteScene }) {
   const [picture, setPicture] = useState<string | null>(null)
   useEffect(() => {
     // The name and date still tell the two apart if the picture does not come.
@@ -62,6 +84,7 @@ export function AccountVersion({ remote }: { remote: RemoteScene }) {
     <Version
       place="In the account"
       document={remote.document}
+      rival={rival}
       picture={picture}
     />
   )
