@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     padding: SPACE.xs,
   },
-  tool: { paddingHorizontal: 0, minHeight: 56 },
+  tool: { flexGrow: 1, paddingHorizontal: 0, minHeight: 56 },
 })

@@ -8,7 +8,7 @@ import { hideNotice, showNotice } from "@/utils/notices"
 import Images from "lucide-react-native/icons/images"
 import Play from "lucide-react-native/icons/play"
 import Video from "lucide-react-native/icons/video"
-import { useState } from "react"
+import { useEffect, useState } from "react"
 import { View } from "react-native"
 import AppText from "../AppText"
 import Button from "../Button"
@@ -29,6 +29,7 @@ export default function VideoPanel({
   const [step, setStep] = useState<"filming" | "checking" | "playing">()
   const [advice, setAdvice] = useState<string>()
   const rest = () => setStep(undefined)
+  useEffect(() => hideNotice, [])
 
   function fail(error: unknown) {
     const refusal = asRefusal(error)

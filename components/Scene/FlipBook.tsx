@@ -9,6 +9,9 @@ import AppText from "../AppText"
 import Button from "../Button"
 import useLayoutSize from "../useLayoutSize"
 
+/** The header, the card's words and buttons, the page turner and the tab bar. */
+const ROOM_FOR_CONTROLS = 340
+
 interface Props {
   documents: SceneDocument[]
   renderPage: (document: SceneDocument, photoHeight: number) => ReactNode
@@ -23,7 +26,11 @@ export default function FlipBook({ documents, renderPage }: Props) {
   const width = size?.width ?? Math.min(WIDE_COLUMN_WIDTH, screen.width)
   const last = documents.length - 1
   const page = clamp(scrolledTo, 0, last)
-  const photoHeight = Math.min(width * 0.75, screen.height * 0.55)
+  const photoHeight = clamp(
+    screen.height - ROOM_FOR_CONTROLS,
+    120,
+    width * 0.75,
+  )
   const turnTo = (to: number) => pages.current?.scrollTo({ x: to * width })
 
   return (
