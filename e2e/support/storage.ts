@@ -80,14 +80,16 @@ export async function storedBytes(page: Page, name: string) {
   return Buffer.from(dataUrl.split(",")[1]!, "base64")
 }
 
+/** Goes to a page that shares the app's storage, but does not run the app. */
+export const leaveApp = (page: Page) => page.goto("/icon-192.png")
+
 /** Opens the app holding one own scene; `sceneFixture` explains the options. */
 export async function openWithScene(
   page: Page,
   options: Parameters<typeof sceneFixture>[0] = {},
 ) {
   const { records, files, document } = sceneFixture(options)
-  // On the app's origin, but without starting the app.
-  await page.goto("/icon-192.png")
+  await leaveApp(page)
   for (const file of files) await storeFile(page, file)
   for (const [key, text] of Object.entries(records))
     await storeRecordText(page, key, text)
