@@ -2,7 +2,7 @@ import { useEffect, useState } from "react"
 import { Animated, StyleSheet } from "react-native"
 import { BEAT, type PulseProps } from "./Pulse.types"
 
-/** Swells and shrinks its children. */
+/** Swells and shrinks its children, once. */
 export default function Pulse({ beat, children }: PulseProps) {
   const [scale] = useState(() => new Animated.Value(1))
   useEffect(() => {
@@ -13,7 +13,7 @@ export default function Pulse({ beat, children }: PulseProps) {
         duration: BEAT.ms,
         useNativeDriver: true,
       })
-    const pulsing = Animated.loop(Animated.sequence([to(BEAT.scale), to(1)]))
+    const pulsing = Animated.sequence([to(BEAT.scale), to(1)])
     pulsing.start()
     return () => {
       pulsing.stop()

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from "react"
 import { BEAT, type PulseProps } from "./Pulse.types"
 
-/** Swells and shrinks its children. The browser runs it, so the next press waits for no script. */
+/** Swells and shrinks its children, once. The browser runs it, so the next press waits for no script. */
 export default function Pulse({ beat, children }: PulseProps) {
   const element = useRef<HTMLDivElement>(null)
   useEffect(() => {
@@ -10,7 +10,7 @@ export default function Pulse({ beat, children }: PulseProps) {
       { transform: ["scale(1)", `scale(${BEAT.scale})`] },
       {
         duration: BEAT.ms,
-        iterations: Infinity,
+        iterations: 2,
         direction: "alternate",
         easing: "ease-in-out",
       },

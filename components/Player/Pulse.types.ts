@@ -1,6 +1,7 @@
 import type { ReactNode } from "react"
 
-export const BEAT = { ms: 400, scale: 1.08 }
+/** One beat only: while anything moves, a browser holds each touch until its next frame. */
+export const BEAT = { ms: 250, scale: 1.08 }
 
 export interface PulseProps {
   /** Starts again from rest whenever this changes. Null keeps it still. */
