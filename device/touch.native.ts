@@ -27,10 +27,13 @@ export const assistiveProps: typeof web.assistiveProps = (onActivate) =>
   }) satisfies ViewProps
 
 // A named action is picked from a menu, so one stray switch press cannot run it.
-export const deliberateProps: typeof web.deliberateProps = (label, onAction) =>
+export const namedActionProps: typeof web.namedActionProps = (
+  label,
+  onAction,
+) =>
   ({
     accessible: true,
     accessibilityHint: `Choose ${label} from its actions`,
-    accessibilityActions: [{ name: "deliberate", label }],
+    accessibilityActions: [{ name: "named", label }],
     onAccessibilityAction: onAction,
   }) satisfies ViewProps

@@ -65,5 +65,5 @@ export const assistiveProps = (onActivate: () => void): object => ({
  * Props for an action that takes more than a press, where the platform has such
  * a thing. Browsers offer assistive technology only the press.
  */
-export const deliberateProps = (_label: string, onAction: () => void) =>
+export const namedActionProps = (_label: string, onAction: () => void) =>
   assistiveProps(onAction)

@@ -159,3 +159,19 @@ test("a scene with no stops never scans", () => {
   expect(player.send("select")).toBeUndefined()
   expect(player.session.scan.dueAt).toBeNull()
 })
+
+test("an edited scene takes no input until it is ready, and keeps its history", () => {
+  const player = open(spots(2), {}, ["before"])
+  const { visit } = player.session
+  expect(player.send("reopen")).toEqual({
+    type: "open",
+    sceneId: "here",
+    history: ["before"],
+  })
+  expect([player.send("select"), player.session.scan.dueAt]).toEqual([
+    undefined,
+    null,
+  ])
+  player.send({ type: "arrive", visit })
+  expect(player.send("select")).toMatchObject({ type: "perform" })
+})

@@ -43,29 +43,31 @@ export default function PhotoIntake({
   >(opening?.camera || opening?.picked ? "busy" : "review")
   const [problem, setProblem] = useState<Refusal>()
   // A picked photo is still in the library; any other exists only here.
-  const [wasPicked, setWasPicked] = useState(!!opening?.picked)
+  const [wasPicked, setWasPicked] = useState(false)
   const [asking, setAsking] = useState(false)
 
   function settle(error?: unknown) {
     setProblem(error === undefined ? undefined : asRefusal(error))
     setStep("review")
   }
-  const prepare = (file: { uri: string }) =>
-    takeInPhoto(file).then(() => settle(), settle)
+  const prepare = (file: { uri: string }, picked: boolean) =>
+    takeInPhoto(file).then(() => {
+      setWasPicked(picked)
+      settle()
+    }, settle)
   const openCamera = () =>
     Camera.requestCameraPermissionsAsync().then(({ granted }) => {
       setProblem(undefined)
       setStep(granted ? "camera" : "refused")
     }, settle)
   function takeIn(file: { uri: string }, picked: boolean) {
-    setWasPicked(picked)
     setProblem(undefined)
     setStep("busy")
-    void prepare(file)
+    void prepare(file, picked)
   }
 
   const begin = useEffectEvent(() => {
-    if (opening?.picked) void prepare(opening.picked)
+    if (opening?.picked) void prepare(opening.picked, true)
     else if (opening?.camera) void openCamera()
   })
   useEffect(() => begin(), [])

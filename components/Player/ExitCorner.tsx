@@ -1,5 +1,5 @@
 import type { ScreenRect } from "@/core/geometry"
-import { deliberateProps } from "@/device/touch"
+import { namedActionProps } from "@/device/touch"
 import { CORNER, GLYPH, ON_PHOTO, SPACE } from "@/utils/theme"
 import Lock from "lucide-react-native/icons/lock"
 import { StyleSheet, View } from "react-native"
@@ -19,7 +19,7 @@ export default function ExitCorner({ rect, onExit }: Props) {
       aria-label={LABEL}
       tabIndex={-1}
       style={[styles.corner, rect]}
-      {...deliberateProps(LABEL, onExit)}
+      {...namedActionProps(LABEL, onExit)}
     >
       <View style={styles.mark}>
         <Lock aria-hidden size={GLYPH.sm} color={ON_PHOTO.light} />
