@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os")
+
 const SOURCE = "\\.[jt]sx?$"
 const alias = { "^@/(.*)$": "<rootDir>/$1" }
 
@@ -26,6 +28,8 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 120000,
+  // The default leaves a core free, which on two cores is half the machine.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     {
       displayName: "node",
