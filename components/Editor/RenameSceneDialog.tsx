@@ -13,12 +13,11 @@ export default function RenameSceneDialog({
   scene: Scene
   onClose: () => void
 }) {
-  function rename(name: string) {
-    attempt(() =>
-      editScene(scene.id, (document) => changeScene(document, { name })),
-    )
-    onClose()
-  }
+  const rename = (name: string) =>
+    attempt(() => {
+      editScene(scene.id, (document) => changeScene(document, { name }))
+      onClose()
+    })
   const { nameField, submit } = useSceneName(scene.name, rename, true)
   return (
     <Dialog
