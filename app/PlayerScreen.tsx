@@ -1,4 +1,5 @@
 import ScenePlayer from "@/components/Player/ScenePlayer"
+import useSystemBack from "@/components/useSystemBack"
 import { lockScreen } from "@/device/lock"
 import { stayAwake } from "@/device/stayAwake"
 import { StatusBar } from "expo-status-bar"
@@ -12,6 +13,7 @@ export default function PlayerScreen({
   useEffect(() => lockScreen(), [])
   useEffect(() => stayAwake(), [])
 
+  useSystemBack(() => {})
   // Whichever handler hears a system Back first, only the exit may leave.
   const exiting = useRef(false)
   useEffect(

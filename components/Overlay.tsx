@@ -1,6 +1,7 @@
 import type { ReactNode } from "react"
 import { Modal } from "react-native"
 import { SafeAreaProvider } from "react-native-safe-area-context"
+import useSystemBack from "./useSystemBack"
 
 interface Props {
   label: string
@@ -8,8 +9,9 @@ interface Props {
   children: ReactNode
 }
 
-/** Covers the whole app while mounted. Escape and Android's Back close it. */
+/** Covers the whole app while mounted. Escape and the system's Back close it. */
 export default function Overlay({ label, onClose, children }: Props) {
+  useSystemBack(onClose)
   return (
     <Modal
       transparent

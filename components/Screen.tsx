@@ -3,6 +3,7 @@ import type { ReactNode } from "react"
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native"
 import { SafeAreaView } from "react-native-safe-area-context"
 import Header, { type HeaderProps } from "./Header"
+import useSystemBack from "./useSystemBack"
 
 interface Props extends HeaderProps {
   /** Use the full width, for grids of pictures. */
@@ -13,6 +14,7 @@ interface Props extends HeaderProps {
 /** A header over a centred, scrolling column. */
 export default function Screen({ wide, children, ...header }: Props) {
   const colors = useColors()
+  useSystemBack(header.onBack)
   return (
     <KeyboardAvoidingView
       behavior="padding"

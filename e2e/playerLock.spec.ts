@@ -28,7 +28,7 @@ test("pinching, dragging, Back and a reload leave the scene where it is", async 
         new Promise((resolve) => {
           addEventListener(
             "popstate",
-            () => history.state?.playerGuard === 3 && resolve(),
+            () => history.state?.backGuard === 3 && resolve(),
           )
           history.back()
         }),
@@ -87,11 +87,11 @@ test("once the Player is left, browser Back is the builder's again", async ({
 }) => {
   await playScene(page)
   await control(page, "Exit player").dispatchEvent("click")
-  await page.waitForFunction(() => !history.state?.playerGuard)
+  await page.waitForFunction(() => !history.state?.backGuard)
   await press(page, "Kitchen")
-  await page.waitForFunction(() => history.state?.playerGuard === 3)
+  await page.waitForFunction(() => history.state?.backGuard === 3)
   await control(page, "Exit player").dispatchEvent("click")
-  await page.waitForFunction(() => !history.state?.playerGuard)
+  await page.waitForFunction(() => !history.state?.backGuard)
   await page.goBack()
   await expect(page).toHaveURL(/icon-192/)
 })

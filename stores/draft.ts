@@ -79,15 +79,16 @@ export const draftActions = {
   discard: () => draftRecord.set(null),
 }
 
-let videoArriving: Promise<unknown> = Promise.resolve()
+const videosArriving = new Set<Promise<void>>()
 
-/** Save waits for this, or a large video still being copied would be dropped. */
-export const videoHasArrived = () => videoArriving
+/** Save and Cancel must heed a video that is still being copied, or they would drop it. */
+export const isVideoArriving = () => videosArriving.size > 0
+export const videoHasArrived = () => Promise.allSettled(videosArriving)
 
 export function attachVideo(hotspotId: string, file: PickedFile) {
   const copying = copyVideoIn(hotspotId, file)
-  videoArriving = Promise.allSettled([copying])
-  return copying
+  videosArriving.add(copying)
+  return copying.finally(() => videosArriving.delete(copying))
 }
 
 async function copyVideoIn(hotspotId: string, { uri, name }: PickedFile) {

@@ -8,6 +8,7 @@ import { AppState } from "react-native"
 import AppText from "../AppText"
 import Button from "../Button"
 import Note from "../Note"
+import Overlay from "../Overlay"
 import Screen from "../Screen"
 import LiveCamera, { type Shutter } from "./LiveCamera"
 import Viewfinder from "./Viewfinder"
@@ -25,6 +26,8 @@ export default function FilmScreen({ onFilmed, onFailure, onBack }: Props) {
   const [freeBytes, setFreeBytes] = useState(Infinity)
   const isFilming = phase === "filming"
   const stop = () => camera.current?.stop()
+  // Every way back keeps what was being filmed.
+  const leave = isFilming ? stop : onBack
 
   useEffect(() => void mediaFiles.freeBytes().then(setFreeBytes), [])
   useEffect(() => {
@@ -49,39 +52,40 @@ export default function FilmScreen({ onFilmed, onFailure, onBack }: Props) {
   }
 
   return (
-    // Going back while filming keeps what was filmed.
-    <Screen title="New video" onBack={isFilming ? stop : onBack}>
-      {freeBytes < LOW_STORAGE_BYTES && (
-        <Note
-          problem
-          message={`Storage is low: ${megabytes(freeBytes)} MB free`}
-          advice="The video may not fit. Keep it short, or free some space first."
-        />
-      )}
-      <AppText>
-        {clockTime(elapsedMs)} of {clockTime(CLIP_LIMIT_MS)}
-      </AppText>
-      <Viewfinder
-        canSwitch={phase === "ready"}
-        renderCamera={(facing) => (
-          <LiveCamera
-            ref={camera}
-            mode="video"
-            facing={facing}
-            onFailure={onFailure}
-            onReady={() =>
-              setPhase((now) => (now === "opening" ? "ready" : now))
-            }
+    <Overlay label="New video" onClose={leave}>
+      <Screen title="New video" onBack={leave}>
+        {freeBytes < LOW_STORAGE_BYTES && (
+          <Note
+            problem
+            message={`Storage is low: ${megabytes(freeBytes)} MB free`}
+            advice="The video may not fit. Keep it short, or free some space first."
           />
         )}
-      >
-        <Button
-          label={isFilming ? "Stop" : "Record"}
-          look={isFilming ? "danger" : "primary"}
-          disabled={phase === "opening"}
-          onPress={isFilming ? stop : start}
-        />
-      </Viewfinder>
-    </Screen>
+        <AppText>
+          {clockTime(elapsedMs)} of {clockTime(CLIP_LIMIT_MS)}
+        </AppText>
+        <Viewfinder
+          canSwitch={phase === "ready"}
+          renderCamera={(facing) => (
+            <LiveCamera
+              ref={camera}
+              mode="video"
+              facing={facing}
+              onFailure={onFailure}
+              onReady={() =>
+                setPhase((now) => (now === "opening" ? "ready" : now))
+              }
+            />
+          )}
+        >
+          <Button
+            label={isFilming ? "Stop" : "Record"}
+            look={isFilming ? "danger" : "primary"}
+            disabled={phase === "opening"}
+            onPress={isFilming ? stop : start}
+          />
+        </Viewfinder>
+      </Screen>
+    </Overlay>
   )
 }

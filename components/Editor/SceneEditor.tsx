@@ -20,6 +20,7 @@ import { SafeAreaView } from "react-native-safe-area-context"
 import Button, { type ButtonProps } from "../Button"
 import Header from "../Header"
 import DeleteSceneDialog from "../Scene/DeleteSceneDialog"
+import useSystemBack from "../useSystemBack"
 import RenameSceneDialog from "./RenameSceneDialog"
 import ReplacePhoto from "./ReplacePhoto"
 import ScanOrderDialog from "./ScanOrderDialog"
@@ -44,6 +45,7 @@ export default function SceneEditor({ document, onPreview, onDone }: Props) {
   // Under the sheet it holds only the name, and a low screen needs the room.
   const hasHeader = useWindowDimensions().height >= LOW_SCREEN || !draft
   const endTask = () => setTask(undefined)
+  useSystemBack(draft ? undefined : onDone)
 
   if (task === "photo")
     return <ReplacePhoto sceneId={scene.id} onClose={endTask} />

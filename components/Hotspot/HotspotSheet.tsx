@@ -2,7 +2,7 @@ import { draftMedia, type HotspotDraft } from "@/core/draft"
 import { hotspotFormSchema } from "@/core/hotspotForm"
 import { ACTION_TYPES, findAsset, playedAssetId } from "@/core/scene"
 import type { Hotspot, SceneDocument } from "@/core/scene"
-import { draftActions, videoHasArrived } from "@/stores/draft"
+import { draftActions, isVideoArriving, videoHasArrived } from "@/stores/draft"
 import { draftRecord } from "@/stores/editingRecords"
 import { recordingActions, useRecording } from "@/stores/recording"
 import { findScene } from "@/stores/scenes"
@@ -17,6 +17,7 @@ import Chip from "../Chip"
 import Confirm from "../Confirm"
 import Field from "../Field"
 import Note from "../Note"
+import useSystemBack from "../useSystemBack"
 import { ACTION_KINDS, FAULT_WORDS } from "./actionKinds"
 import LinkPanel from "./LinkPanel"
 import Sheet from "./Sheet"
@@ -80,23 +81,23 @@ export default function HotspotSheet({
       : () => draftActions.deleteHotspot(id),
     )
   function askOrLeave(how: "cancel" | "delete") {
-    if (draft.newMedia.length === 0 && !isRecording) return leave(how)
+    const hasNewMedia =
+      draft.newMedia.length > 0 || isRecording || isVideoArriving()
+    if (!hasNewMedia) return leave(how)
     void recordingActions.stop()
     setAsking(how)
   }
+  const cancel = () => askOrLeave("cancel")
+  useSystemBack(cancel)
 
   return (
     <Sheet
       label="Hotspot"
       beside={beside}
-      onDismiss={() => askOrLeave("cancel")}
+      onDismiss={cancel}
       footer={
         <View style={sheetStyles.footer}>
-          <Button
-            label="Cancel"
-            style={sheetStyles.grow}
-            onPress={() => askOrLeave("cancel")}
-          />
+          <Button label="Cancel" style={sheetStyles.grow} onPress={cancel} />
           <Button
             label="Save"
             look={hotspot[field] || isRecording ? "primary" : "outline"}

@@ -1,18 +1,7 @@
 import { CORNER, useColors } from "@/utils/theme"
 import { TrueSheet } from "@lodev09/react-native-true-sheet"
-import {
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useRef,
-  type ComponentRef,
-} from "react"
-import {
-  BackHandler,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from "react-native"
+import { useLayoutEffect, useRef, type ComponentRef } from "react"
+import { ScrollView, useWindowDimensions, View } from "react-native"
 import type { SheetProps } from "./Sheet"
 import { SHEET_SHARE, SHEET_WIDTH, sheetStyles } from "./sheetLayout"
 
@@ -27,14 +16,6 @@ export default function Sheet({
   const { height } = useWindowDimensions()
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null)
   const sheet = useRef<TrueSheet>(null)
-  const dismiss = useEffectEvent(onDismiss)
-  useEffect(() => {
-    const back = BackHandler.addEventListener("hardwareBackPress", () => {
-      dismiss()
-      return true
-    })
-    return () => back.remove()
-  }, [])
   // iOS pools an unmounted sheet's view, and would leave it frozen on screen.
   useLayoutEffect(() => {
     const presented = sheet.current

@@ -14,7 +14,7 @@ export interface SheetProps {
   /** At the side of the photo, not under it. */
   beside: boolean
   footer: ReactElement
-  /** Escape, Android's Back or a swipe down. */
+  /** Escape or a swipe down. */
   onDismiss: () => void
   children: ReactNode
 }

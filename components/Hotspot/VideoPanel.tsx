@@ -83,9 +83,7 @@ export default function VideoPanel({
         <Note problem message="That video was not added" advice={advice} />
       )}
       {step === "filming" && (
-        <Overlay label="New video" onClose={rest}>
-          <FilmScreen onFilmed={attach} onFailure={fail} onBack={rest} />
-        </Overlay>
+        <FilmScreen onFilmed={attach} onFailure={fail} onBack={rest} />
       )}
       {step === "playing" && uri && (
         <Overlay label="Video" onClose={rest}>

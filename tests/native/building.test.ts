@@ -1,5 +1,6 @@
 import {
   control,
+  happen,
   launch,
   launchWithScene,
   press,
@@ -11,6 +12,7 @@ import {
 } from "./phone/app"
 import { drag, openNewScene, PHOTO, record, sceneFiles } from "./phone/builder"
 import { filesIn, phone } from "./phone/state"
+import { pressSystemBack } from "./phone/touch"
 
 describe("a new scene", () => {
   test("is made from the camera, and appears in Scenes (check 2)", async () => {
@@ -105,6 +107,48 @@ test("on a full disk a save says so, and works once there is room", async () => 
   expect(storedScenes()[0].hotspots).toHaveLength(1)
   expect(filesIn("documents")).toEqual(sceneFiles())
 })
+
+test("on a full disk a new name stays in its field", async () => {
+  await openNewScene()
+  await press("Rename")
+  await type("Scene name", "Garden")
+  phone.diskFull = true
+  await press("Save")
+  phone.diskFull = false
+  await press("Save")
+  expect(storedScenes()[0].scene.name).toBe("Garden")
+})
+
+if (process.env.EXPO_OS === "android")
+  describe("Android's Back", () => {
+    test("keeps a video that is being filmed", async () => {
+      await openNewScene()
+      await press("Add hotspot", "Video", "Record video", "Record")
+      await wait(1000)
+      // A modal takes the press before any other listener.
+      const [modal] = screen.container.queryAll(
+        (view) => view.props.onRequestClose,
+      )
+      await happen(modal.props.onRequestClose)
+      await press("Save")
+      expect(storedScenes()[0].media.at(-1).kind).toBe("video")
+    })
+
+    test("asks before it discards a photo or a recording", async () => {
+      await launch()
+      await press("Camera", "Take photo")
+      await pressSystemBack()
+      await press("Keep it", "Create scene", "Add hotspot")
+      await record("more")
+      await pressSystemBack()
+      await press("Keep editing", "Save", "Replace photo")
+      await pressSystemBack()
+      expect(control("Undo")).toBeEnabled()
+      await pressSystemBack()
+      expect(control("Edit scene")).toBeOnTheScreen()
+      expect(phone.leftApp).toBe(false)
+    })
+  })
 
 describe("an imported video", () => {
   async function importVideo(video) {

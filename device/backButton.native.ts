@@ -1,0 +1,7 @@
+import { BackHandler } from "react-native"
+import type * as web from "./backButton"
+
+export const listenForBack: typeof web.listenForBack = (listener) => {
+  const back = BackHandler.addEventListener("hardwareBackPress", listener)
+  return () => back.remove()
+}

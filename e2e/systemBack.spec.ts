@@ -1,0 +1,98 @@
+import { readFileSync } from "node:fs"
+import { control, expect, press, test } from "./support/app"
+import { chooseFile, record } from "./support/builder"
+import { openWithScene, storedScene } from "./support/storage"
+
+async function goBack(page) {
+  await page.waitForFunction(() => history.state?.backGuard === 3)
+  await page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        addEventListener("popstate", () => resolve(), { once: true })
+        history.back()
+      }),
+  )
+}
+
+async function addHotspot(page) {
+  await openWithScene(page, { hotspots: 0 })
+  await press(page, "Edit scene")
+  await press(page, "Add hotspot")
+}
+
+test("Back closes one thing at a time, and leaves the app last", async ({
+  page,
+}) => {
+  await addHotspot(page)
+  await page.reload()
+  await press(page, "Choose symbol")
+  await expect(page.getByLabel("Search symbols")).toBeVisible()
+  await goBack(page)
+  await expect(page.getByLabel("Search symbols")).toBeHidden()
+  await expect(control(page, "Save")).toBeVisible()
+  await goBack(page)
+  await press(page, "Replace photo")
+  await goBack(page)
+  await expect(control(page, "Done")).toBeVisible()
+  await goBack(page)
+  await expect(control(page, "Edit scene")).toBeVisible()
+  await page.waitForFunction(() => !history.state?.backGuard)
+  await page.goBack()
+  await expect(page).toHaveURL(/icon-192/)
+})
+
+test("Back does not reach the Editor under a preview", async ({ page }) => {
+  await openWithScene(page)
+  await press(page, "Edit scene")
+  await press(page, "Preview")
+  await expect(control(page, "Exit player")).toBeVisible()
+  await page.reload()
+  await expect(control(page, "Exit player")).toBeVisible()
+  await goBack(page)
+  await goBack(page)
+  await control(page, "Exit player").dispatchEvent("click")
+  await expect(control(page, "Done")).toBeVisible()
+})
+
+test("Back asks before it discards a recording", async ({ page }) => {
+  await addHotspot(page)
+  await record(page)
+  await goBack(page)
+  await expect(control(page, "Keep editing")).toBeVisible()
+  await goBack(page)
+  await press(page, "Save")
+  await expect(control(page, "Done")).toBeVisible()
+  expect((await storedScene(page)).media.at(-1).kind).toBe("audio")
+})
+
+for (const [way, leave] of [
+  ["Back", goBack],
+  ["Escape", (page) => page.keyboard.press("Escape")],
+])
+  test(`${way} keeps a video that is being filmed`, async ({ page }) => {
+    await addHotspot(page)
+    await press(page, "Video")
+    await press(page, "Record video")
+    await press(page, "Record")
+    await expect(page.getByText(/0:0[2-9] of 1:00/)).toBeVisible()
+    await leave(page)
+    await expect(page.getByText(/Video: 0:0[1-9]/)).toBeVisible()
+  })
+
+test("Back asks while a video is still being copied in", async ({ page }) => {
+  await addHotspot(page)
+  await press(page, "Video")
+  // Holds the copy at its first step, as a large file would.
+  await page.evaluate(() => {
+    const read = fetch
+    const held = new Promise((resolve) => (window.letGo = resolve))
+    window.fetch = (...request) => held.then(() => read(...request))
+  })
+  const video = readFileSync("tests/fixtures/two-seconds.mp4")
+  await chooseFile(page, "Import video", "clip.mp4", video)
+  await expect(page.getByText("Checking the video")).toBeVisible()
+  await goBack(page)
+  await press(page, "Keep editing")
+  await page.evaluate("letGo()")
+  await expect(page.getByText("Video: 0:02")).toBeVisible()
+})
