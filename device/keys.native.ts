@@ -1,14 +1,20 @@
 import { useKeyEventListener } from "expo-key-event"
-import { useEffect, useEffectEvent } from "react"
+import { useEffect, useEffectEvent, useReducer } from "react"
 import { AppState, Keyboard } from "react-native"
 import type * as web from "./keys"
+
+/** Android's Back and volume keys, which the library passes on as bare numbers. */
+const SYSTEM_KEYS = ["4", "24", "25", "164"]
 
 export const useHardwareKeys: typeof web.useHardwareKeys = (
   listener,
   focusKey,
 ) => {
+  const [tabPresses, countTab] = useReducer((count) => count + 1, 0)
   const { startListening, stopListening } = useKeyEventListener(
     ({ key, character, eventType, repeat }) => {
+      if (SYSTEM_KEYS.includes(key)) return
+      if (key === "Tab" && eventType === "press") countTab()
       listener.onSignal({
         code: key,
         character: character ?? "",
@@ -24,7 +30,7 @@ export const useHardwareKeys: typeof web.useHardwareKeys = (
     },
   )
 
-  // The library takes the focus once, and loses it to text fields and videos.
+  // The library takes the focus once, and loses it to text fields, videos and Tab.
   const takeFocus = useEffectEvent(() => {
     stopListening()
     startListening()
@@ -40,5 +46,5 @@ export const useHardwareKeys: typeof web.useHardwareKeys = (
       Keyboard.addListener("keyboardDidHide", () => takeFocus()),
     ]
     return () => watches.forEach((watch) => watch.remove())
-  }, [focusKey])
+  }, [focusKey, tabPresses])
 }

@@ -44,7 +44,20 @@ async function prepare(source: AudioSource, startMs: number) {
     return seek
   }
 
+  // The library resumes, unasked, whatever the system has paused. So a player
+  // at rest is mute, and is sent back to rest if it moves.
+  function rest() {
+    player.pause()
+    player.volume = 0
+    void rewind()
+  }
   let stopCurrent: StopSound | undefined
+  player.addListener("playbackStatusUpdate", (status) => {
+    const moved =
+      (status.playing && !status.isBuffering) || status.didJustFinish
+    if (moved && !stopCurrent) rest()
+  })
+
   function sound(volume: number, limitMs: number, onEnd?: () => void) {
     stopCurrent?.()
     // A phone call pauses the player and reports no end; scanning must not wait for one.
@@ -57,8 +70,7 @@ async function prepare(source: AudioSource, startMs: number) {
       stopCurrent = undefined
       clearTimeout(timer)
       watch.remove()
-      player.pause()
-      void rewind()
+      rest()
     }
     function finish() {
       stop()

@@ -162,6 +162,13 @@ test("a video blocks other input, and closes at its end or when asked", async ({
   await expectHeard(page, 0)
 })
 
+test("a video that the system pauses closes", async ({ page }) => {
+  await playScene(page, { hotspots: [{ actionType: "video" }] })
+  await control(page, "Spot 1").tap()
+  await page.locator("video").evaluate((video) => video.pause())
+  await expect(control(page, "Close video")).toBeHidden()
+})
+
 test("dead hotspots are left out, and a symbol pulses", async ({ page }) => {
   const { media, hotspots } = await openWithScene(page, {
     hotspots: [

@@ -38,8 +38,13 @@ export default function Sheet({
         onDismissAttempt={onDismiss}
         cornerRadius={CORNER.sheet}
         backgroundColor={colors.surfaceContainer}
+        // Or tall content would overflow the sheet instead of scrolling.
+        style={{ flex: 1 }}
         scrollableRef={scroller}
         footer={footer}
+        // Only a floating footer rises above the keyboard.
+        footerOptions={{ position: "absolute" }}
+        footerStyle={{ backgroundColor: colors.surfaceContainer }}
       >
         <ScrollView
           ref={scroller}

@@ -11,6 +11,9 @@ export default function Movie({ uri, onEnd }: MovieProps) {
   useEventListener(player, "statusChange", ({ status }) => {
     if (status === "error") onEnd()
   })
+  useEventListener(player, "playingChange", ({ isPlaying }) => {
+    if (!isPlaying && player.status === "readyToPlay") onEnd()
+  })
   useEffect(() => {
     player.play()
     // The video player changes the audio mode, and recordings need it back.

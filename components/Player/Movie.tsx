@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef } from "react"
 
 export interface MovieProps {
   uri: string
-  /** Also called when the video cannot be played. */
+  /** Also called when it cannot be played, or the system pauses it: no switch could close it. */
   onEnd: () => void
 }
 
@@ -30,6 +30,7 @@ export default function Movie({ uri, onEnd }: MovieProps) {
       playsInline
       disablePictureInPicture
       onEnded={onEnd}
+      onPause={onEnd}
       onError={onEnd}
       style={{ width: "100%", height: "100%", pointerEvents: "none" }}
     />

@@ -83,6 +83,17 @@ test("the sheet leaves the screen when its draft ends", async () => {
   expect(phone.sheets.size).toBe(0)
 })
 
+test("the sheet scrolls its content, and keeps Save above the keyboard", async () => {
+  await openNewScene()
+  await press("Add hotspot")
+  const [{ props }] = phone.sheets
+  // Nothing here lays the sheet out, so this pins what its source asks for.
+  expect(props).toMatchObject({
+    style: { flex: 1 },
+    footerOptions: { position: "absolute" },
+  })
+})
+
 test("a draft and its recording are back after the app is killed", async () => {
   await openNewScene()
   await drag([100, 200], [200, 300])

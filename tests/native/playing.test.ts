@@ -3,6 +3,7 @@ import {
   happen,
   launch,
   launchWithScene,
+  moveApp,
   press,
   said,
   screen,
@@ -65,6 +66,18 @@ describe("touch", () => {
     await press("Kitchen")
     await tap("Spot 3")
     expect(said()).toEqual(["Spot 3"])
+  })
+
+  test("a message cut off by unplugged headphones does not resume by itself", async () => {
+    await play({ seconds: 2 })
+    await tap("Spot 1")
+    await happen(() => phone.events.emit("output lost"))
+    await wait(4000)
+    await moveApp("active")
+    await wait(4000)
+    expect(said()).toEqual(["Spot 1"])
+    await tap("Spot 1")
+    expect(phone.heard[1]).toEqual({ says: "Spot 1", from: 0, volume: 1 })
   })
 
   test("a long touch on a link opens its scene silently, and Back returns (check 6)", async () => {
@@ -136,6 +149,30 @@ describe("switches", () => {
     await pressKeys("~", "3")
     await press("Scenes", "Kitchen")
     await pressKeys("1", "~", "1", "~", "3")
+    expect(said()).toEqual(["Spot 2"])
+  })
+
+  test("Tab, as a switch or not, leaves the keys working", async () => {
+    await play({ hotspots: 5, settings: { ...twoSwitch, switch1Key: "Tab" } })
+    await pressKeys("Tab", "Tab", "Enter")
+    expect(said()).toEqual(["Spot 3"])
+  })
+
+  if (process.env.EXPO_OS === "android")
+    test("the key test does not learn Back or a volume key", async () => {
+      await launchWithScene({ settings: twoSwitch })
+      await press("Settings", "Test switch 1")
+      // The library warns of each key that it has no name for.
+      jest.spyOn(console, "warn").mockImplementation()
+      await pressKeys("Back", "VolumeUp", "1")
+      expect(screen.getByText("Switch 1 sent 1.")).toBeOnTheScreen()
+    })
+
+  test("a video that the system pauses closes, so a switch user is not stuck", async () => {
+    await play({ hotspots: [{ actionType: "video" }, {}], settings: twoSwitch })
+    await pressKeys("Enter")
+    await happen(() => phone.events.emit("output lost"))
+    await pressKeys("Space", "Enter")
     expect(said()).toEqual(["Spot 2"])
   })
 

@@ -27,6 +27,15 @@ export function audioModule() {
     constructor(source) {
       super()
       this.load(source)
+      // The library resumes a player that the system paused, when the app is next in front.
+      phone.events.on("app change", (state) => {
+        if (state === "active" && this.wasPlaying && !this.released) this.play()
+        this.wasPlaying = false
+      })
+      phone.events.on("output lost", () => {
+        this.wasPlaying = this.playing
+        this.halt()
+      })
     }
     load(source) {
       this.halt()
@@ -61,7 +70,8 @@ export function audioModule() {
       this.playing = true
       const muted =
         onIos && phone.muteSwitch && !phone.audioMode.playsInSilentMode
-      if (!muted) phone.heard.push({ says: file.says, from, volume })
+      if (!muted && volume > 0)
+        phone.heard.push({ says: file.says, from, volume })
       this.ending = setTimeout(
         () => {
           this.playing = false

@@ -6,6 +6,7 @@ const CODES = {
     Space: 44,
     Enter: 40,
     Escape: 41,
+    Tab: 43,
     Shift: 225,
     "~": 53,
     1: 30,
@@ -16,6 +17,9 @@ const CODES = {
     Space: 62,
     Enter: 66,
     Escape: 111,
+    Tab: 61,
+    Back: 4,
+    VolumeUp: 24,
     Shift: 59,
     "~": 68,
     1: 8,
@@ -39,6 +43,13 @@ const send = (event, name, repeat = false) =>
       shiftKey: name === "~",
       repeat,
     })
+    // Android moves the focus, since the library lets every key through.
+    if (
+      name === "Tab" &&
+      event === "onKeyPress" &&
+      process.env.EXPO_OS === "android"
+    )
+      phone.keysHaveFocus = false
   })
 
 export const keyDown = (name, repeat) => send("onKeyPress", name, repeat)

@@ -111,9 +111,10 @@ class VideoPlayer extends SharedObject {
   constructor(source) {
     super()
     phone.videoPlayers.add(this)
-    if (source) void this.replaceAsync(source)
-  }
-  async replaceAsync(source) {
+    phone.events.on("output lost", () => {
+      clearTimeout(this.ending)
+      this.emit("playingChange", { isPlaying: (this.playing = false) })
+    })
     this.status = "loading"
     setTimeout(() => {
       this.duration = phone.files.get(source.uri ?? source)?.seconds ?? 0
@@ -126,7 +127,10 @@ class VideoPlayer extends SharedObject {
     this.assertAlive()
     this.playing = true
     if (this.duration)
-      setTimeout(() => this.emit("playToEnd"), this.duration * 1000)
+      this.ending = setTimeout(
+        () => this.emit("playToEnd"),
+        this.duration * 1000,
+      )
   }
   pause() {
     this.assertAlive()
