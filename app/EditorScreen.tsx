@@ -16,20 +16,18 @@ export default function EditorScreen({
   useEffect(() => {
     if (isGone) navigation.popToTop()
   }, [isGone, navigation])
-  // Leaving ends undo, which frees the files that only undo was keeping.
-  useEffect(
-    () =>
-      navigation.addListener("beforeRemove", () =>
-        attempt(() => historyRecord.set(null)),
-      ),
-    [navigation],
-  )
+  // Done ends undo, which frees the files that it was keeping. Back may be a slip, so it does not.
+  function finish() {
+    attempt(() => historyRecord.set(null))
+    navigation.goBack()
+  }
 
   return document ?
       <SceneEditor
         document={document}
         onPreview={() => navigation.navigate("Player", { sceneId })}
-        onDone={navigation.goBack}
+        onBack={navigation.goBack}
+        onDone={finish}
       />
     : null
 }

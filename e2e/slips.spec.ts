@@ -1,4 +1,6 @@
-import { control, expect, press, test } from "./support/app"
+import { readFileSync } from "node:fs"
+import { control, expect, press, tapPhoto, test } from "./support/app"
+import { chooseFile } from "./support/builder"
 import { centreOf } from "./support/player"
 import { openWithScene, storedFiles, storedRecord } from "./support/storage"
 
@@ -8,6 +10,30 @@ async function startRecording(page) {
   await press(page, "Add hotspot")
   await press(page, "Record")
   await expect(page.getByText(/0:0[2-9] of 1:00/)).toBeVisible()
+}
+
+/** Holds the next file at its first read, as a large one would be, until `letGo()`. */
+const holdFiles = (page) =>
+  page.evaluate(() => {
+    const read = fetch
+    const held = new Promise((resolve) => (window.letGo = resolve))
+    window.fetch = (...request) => held.then(() => read(...request))
+  })
+
+async function startCopying(page, fixture) {
+  await openWithScene(page, { hotspots: [{ actionType: "video" }] })
+  await press(page, "Edit scene")
+  await tapPhoto(page, 0.1, 0.1)
+  await holdFiles(page)
+  const video = readFileSync(`tests/fixtures/${fixture}`)
+  await chooseFile(page, "Import video", fixture, video)
+  await expect(page.getByText("Checking the video")).toBeVisible()
+}
+
+async function refuseReload(page) {
+  const asking = page.waitForEvent("dialog")
+  await page.evaluate(() => void setTimeout(() => location.reload()))
+  await (await asking).dismiss()
 }
 
 test("a double tap does not press what appears under the finger", async ({
@@ -32,15 +58,39 @@ test("a double tap does not press what appears under the finger", async ({
   await expect(page.getByText(/Message: [2-9]\.\d seconds/)).toBeVisible()
 })
 
-test("the browser asks before a reload drops a recording in progress", async ({
+test("the browser asks before a reload drops a recording that is not yet stored", async ({
   page,
 }) => {
   await startRecording(page)
-  const asking = page.waitForEvent("dialog")
-  await page.evaluate(() => void setTimeout(() => location.reload()))
-  await (await asking).dismiss()
+  await refuseReload(page)
+  await holdFiles(page)
   await press(page, "Stop")
+  await refuseReload(page)
+  await page.evaluate("letGo()")
   await expect(control(page, "Play")).toBeEnabled()
+})
+
+test("Cancel and a reload ask while a video is being copied in", async ({
+  page,
+}) => {
+  await startCopying(page, "two-seconds.mp4")
+  await refuseReload(page)
+  await press(page, "Cancel")
+  await press(page, "Keep editing")
+  await page.evaluate("letGo()")
+  await expect
+    .poll(async () => (await storedRecord(page, "hotspot-draft")).newMedia)
+    .toHaveLength(1)
+})
+
+test("Save does not hide the refusal of a video that it waited for", async ({
+  page,
+}) => {
+  await startCopying(page, "ninety-seconds.mp4")
+  await press(page, "Save")
+  await page.evaluate("letGo()")
+  await expect(page.getByText("That video was not added")).toBeVisible()
+  await expect(control(page, "Save")).toBeVisible()
 })
 
 test("opening the Symbol Picker ends a recording, and keeps it", async ({

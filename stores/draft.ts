@@ -12,6 +12,7 @@ import {
 import { newId } from "@/device/ids"
 import { mediaFiles } from "@/device/mediaFiles"
 import type { PickedFile } from "@/device/picker"
+import { askBeforeUnloading } from "@/device/unloading"
 import { measureVideo } from "@/device/videoProbe"
 import { editScene, sceneToEdit } from "./editing"
 import { draftRecord } from "./editingRecords"
@@ -83,10 +84,16 @@ const videosArriving = new Set<Promise<void>>()
 
 /** Save and Cancel must heed a video that is still being copied, or they would drop it. */
 export const isVideoArriving = () => videosArriving.size > 0
-export const videoHasArrived = () => Promise.allSettled(videosArriving)
+
+/** Answers whether the draft is ready to save: false when the video was refused. */
+export const videoHasArrived = () =>
+  Promise.all(videosArriving).then(
+    () => true,
+    () => false,
+  )
 
 export function attachVideo(hotspotId: string, file: PickedFile) {
-  const copying = copyVideoIn(hotspotId, file)
+  const copying = copyVideoIn(hotspotId, file).finally(askBeforeUnloading())
   videosArriving.add(copying)
   return copying.finally(() => videosArriving.delete(copying))
 }

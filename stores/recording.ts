@@ -80,11 +80,14 @@ async function keepTake(hotspotId: string, microphone: OpenMicrophone) {
 
 /** Answers whether the draft is ready to save: false when the take was refused. */
 function stop() {
+  // Or it would start recording where nothing shows it.
+  if (getState().phase === "opening") cancel()
   const open = takeSession()
   if (!open)
     return getState().phase === "saving" ? saving : Promise.resolve(true)
   setState({ phase: "saving" })
   saving = keepTake(open.hotspotId, open.microphone)
+    .finally(askBeforeUnloading())
     .then(() => undefined, asRefusal)
     .then((problem) => {
       setState({ phase: "idle", problem })

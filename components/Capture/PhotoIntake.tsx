@@ -77,11 +77,15 @@ export default function PhotoIntake({
     onBack()
   }
 
+  function goBack() {
+    const isRetaking = ["choose", "refused", "camera"].includes(step)
+    if (prepared && isRetaking) settle()
+    else if (prepared && !wasPicked) setAsking(true)
+    else leave()
+  }
+
   return (
-    <Screen
-      title={title}
-      onBack={prepared && !wasPicked ? () => setAsking(true) : leave}
-    >
+    <Screen title={title} onBack={goBack}>
       {asking && (
         <Confirm
           title="Discard this photo?"

@@ -32,10 +32,16 @@ const LOW_SCREEN = 600
 interface Props {
   document: SceneDocument
   onPreview: () => void
+  onBack: () => void
   onDone: () => void
 }
 
-export default function SceneEditor({ document, onPreview, onDone }: Props) {
+export default function SceneEditor({
+  document,
+  onPreview,
+  onBack,
+  onDone,
+}: Props) {
   const { scene, hotspots } = document
   const colors = useColors()
   const draft = useDraft(scene.id)
@@ -45,7 +51,7 @@ export default function SceneEditor({ document, onPreview, onDone }: Props) {
   // Under the sheet it holds only the name, and a low screen needs the room.
   const hasHeader = useWindowDimensions().height >= LOW_SCREEN || !draft
   const endTask = () => setTask(undefined)
-  useSystemBack(draft ? undefined : onDone)
+  useSystemBack(draft ? undefined : onBack)
 
   if (task === "photo")
     return <ReplacePhoto sceneId={scene.id} onClose={endTask} />

@@ -2,19 +2,18 @@ import { draftMedia, type HotspotDraft } from "@/core/draft"
 import { hotspotFormSchema } from "@/core/hotspotForm"
 import { ACTION_TYPES, findAsset, playedAssetId } from "@/core/scene"
 import type { Hotspot, SceneDocument } from "@/core/scene"
-import { draftActions, isVideoArriving, videoHasArrived } from "@/stores/draft"
+import { draftActions, videoHasArrived } from "@/stores/draft"
 import { draftRecord } from "@/stores/editingRecords"
 import { recordingActions, useRecording } from "@/stores/recording"
 import { findScene } from "@/stores/scenes"
 import { attempt } from "@/utils/notices"
 import { yupResolver } from "@hookform/resolvers/yup"
 import Trash from "lucide-react-native/icons/trash"
-import { useEffect, useState } from "react"
+import { useEffect } from "react"
 import { useController, useForm, useFormState } from "react-hook-form"
 import { View } from "react-native"
 import Button from "../Button"
 import Chip from "../Chip"
-import Confirm from "../Confirm"
 import Field from "../Field"
 import Note from "../Note"
 import useSystemBack from "../useSystemBack"
@@ -24,6 +23,7 @@ import Sheet from "./Sheet"
 import { sheetStyles } from "./sheetLayout"
 import SpeakPanel from "./SpeakPanel"
 import SymbolRow from "./SymbolRow"
+import useSheetExits from "./useSheetExits"
 import VideoPanel from "./VideoPanel"
 
 interface Props {
@@ -50,7 +50,8 @@ export default function HotspotSheet({
   const { field: label } = useController({ control, name: "label" })
   const { errors } = useFormState({ control })
   const isRecording = useRecording(({ phase }) => phase !== "idle")
-  const [asking, setAsking] = useState<"cancel" | "delete">()
+  const exits = useSheetExits(draft, document)
+  useSystemBack(exits.dismiss)
   useEffect(() => recordingActions.cancel, [])
 
   const change = (fields: Partial<Hotspot>) =>
@@ -67,37 +68,25 @@ export default function HotspotSheet({
   async function save() {
     // Saving while recording stops first, which spares a tap.
     if (!(await recordingActions.stop())) return
-    await videoHasArrived()
+    if (!(await videoHasArrived())) return
     reset({ ...(draftRecord.get()?.hotspot ?? hotspot), label: label.value })
     await handleSubmit((valid) =>
       attempt(() => draftActions.save(id, valid.label)),
     )()
   }
 
-  const leave = (how: "cancel" | "delete") =>
-    attempt(
-      how === "cancel" ?
-        draftActions.discard
-      : () => draftActions.deleteHotspot(id),
-    )
-  function askOrLeave(how: "cancel" | "delete") {
-    const hasNewMedia =
-      draft.newMedia.length > 0 || isRecording || isVideoArriving()
-    if (!hasNewMedia) return leave(how)
-    void recordingActions.stop()
-    setAsking(how)
-  }
-  const cancel = () => askOrLeave("cancel")
-  useSystemBack(cancel)
-
   return (
     <Sheet
       label="Hotspot"
       beside={beside}
-      onDismiss={cancel}
+      onDismiss={exits.dismiss}
       footer={
         <View style={sheetStyles.footer}>
-          <Button label="Cancel" style={sheetStyles.grow} onPress={cancel} />
+          <Button
+            label="Cancel"
+            style={sheetStyles.grow}
+            onPress={exits.cancel}
+          />
           <Button
             label="Save"
             look={hotspot[field] || isRecording ? "primary" : "outline"}
@@ -168,20 +157,11 @@ export default function HotspotSheet({
             icon={Trash}
             layout="icon"
             look="plainDanger"
-            onPress={() => askOrLeave("delete")}
+            onPress={exits.deleteHotspot}
           />
         )}
       </View>
-      {asking && (
-        <Confirm
-          title="Discard the new recording?"
-          detail="What you have just recorded has not been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onCancel={() => setAsking(undefined)}
-          onConfirm={() => leave(asking)}
-        />
-      )}
+      {exits.question}
     </Sheet>
   )
 }

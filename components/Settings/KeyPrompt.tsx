@@ -2,6 +2,7 @@ import { EXIT_KEY } from "@/core/switchKeys"
 import { useRef } from "react"
 import Note from "../Note"
 import useSwitchKeys from "../useSwitchKeys"
+import useSystemBack from "../useSystemBack"
 
 interface Props {
   number: number
@@ -12,6 +13,7 @@ interface Props {
 /** Waits for one press. It stays until the release, so a held switch presses nothing on the page. */
 export default function KeyPrompt({ number, onKey, onDone }: Props) {
   const answered = useRef(false)
+  useSystemBack(onDone)
   useSwitchKeys({
     onPress(key) {
       if (!answered.current && key !== EXIT_KEY) onKey(key)

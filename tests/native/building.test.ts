@@ -57,6 +57,12 @@ describe("a new scene", () => {
     expect(filesIn("documents")).toEqual(sceneFiles())
   })
 
+  test("Back from Retake returns to the photo", async () => {
+    await launch()
+    await press("Camera", "Take photo", "Retake", "Back", "Create scene")
+    expect(storedScenes()).toHaveLength(1)
+  })
+
   test("a file that is no photo is refused with the cause", async () => {
     phone.gallery = { extension: "jpg", size: 12 }
     await launch()

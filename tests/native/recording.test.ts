@@ -1,5 +1,6 @@
 import {
   control,
+  happen,
   moveApp,
   press,
   said,
@@ -76,6 +77,43 @@ test.each([0, 28])(
     expect(filesIn("documents")).toEqual(sceneFiles())
   },
 )
+
+test.each(["Link", "Choose symbol", "Save"])(
+  "pressing %s while the microphone opens starts no hidden recording",
+  async (name) => {
+    await record("first")
+    let answer
+    phone.prompt = new Promise((resolve) => (answer = resolve))
+    await press("Re-record", name)
+    await happen(answer)
+    expect(microphoneIsOpen()).toBe(false)
+    expect(filesIn("cache")).toEqual([])
+  },
+)
+
+test("cancelling a second try keeps the unsaved first", async () => {
+  await record("first")
+  phone.voice.says = "second"
+  await press("Re-record")
+  await wait(1000)
+  await press("Cancel", "Keep recording")
+  expect(microphoneIsOpen()).toBe(true)
+  await press("Cancel", "Discard")
+  expect(microphoneIsOpen()).toBe(false)
+  await press("Play")
+  expect(said()).toEqual(["first"])
+})
+
+test("deleting a hotspot with a new recording says what will go", async () => {
+  await record("first")
+  await press("Save")
+  await happen(control("Hotspot 1").props.onAccessibilityTap)
+  await record("second", { button: "Re-record" })
+  await press("Delete hotspot")
+  expect(screen.getByText("Delete this hotspot?")).toBeOnTheScreen()
+  await press("Delete")
+  expect(storedScenes()[0].hotspots).toEqual([])
+})
 
 test("a refused microphone disables Record until it is allowed in settings", async () => {
   phone.allows.microphone = false

@@ -15,6 +15,8 @@ const factoryFresh = () => ({
   /** What the person answers when the system asks, and who has asked so far. */
   allows: { camera: true, microphone: true },
   asked: new Set<string>(),
+  /** A permission request waits for this. */
+  prompt: null,
   muteSwitch: false,
   /** What the system picker gives next; null cancels it. */
   gallery: null,
@@ -80,6 +82,7 @@ export function permission(name) {
 }
 
 export async function askPermission(name) {
+  await phone.prompt
   phone.asked.add(name)
   return permission(name)
 }
