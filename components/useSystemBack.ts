@@ -1,4 +1,4 @@
-import { listenForBack } from "@/device/backButton"
+import { listenForBack } from "@/device/systemBack"
 import { useNavigation } from "@react-navigation/native"
 import { useEffect, useEffectEvent } from "react"
 
