@@ -165,7 +165,11 @@ test("a video blocks other input, and closes at its end or when asked", async ({
 test("a video that the system pauses closes", async ({ page }) => {
   await playScene(page, { hotspots: [{ actionType: "video" }] })
   await control(page, "Spot 1").tap()
-  await page.locator("video").evaluate((video) => video.pause())
+  await page.waitForFunction(() => {
+    const video = document.querySelector("video")
+    if (video?.currentTime > 0) video.pause()
+    return video?.currentTime > 0
+  })
   await expect(control(page, "Close video")).toBeHidden()
 })
 
