@@ -9,9 +9,11 @@ import {
   test,
 } from "./support/app"
 import {
+  addHotspot,
   chooseFile,
   createFromFile,
   dragOnPhoto,
+  edit,
   record,
   twoTone,
 } from "./support/builder"
@@ -25,12 +27,6 @@ import {
 
 const sheet = (page) => page.getByRole("dialog", { name: "Hotspot" })
 const expectSound = (page) => expect.poll(() => heard(page)).not.toEqual([])
-async function edit(page, options) {
-  const document = await openWithScene(page, options)
-  await press(page, "Edit scene")
-  await expect(page.getByTestId("scene-photo")).toBeVisible()
-  return document
-}
 
 test("check 2: a photo taken and named opens in the Editor and appears in Scenes", async ({
   page,
@@ -103,8 +99,7 @@ test("check 4: a drawn and recorded hotspot speaks in 8 gestures, and after a re
 
 for (const name of ["ninety-seconds.mp4", "ninety-seconds-no-length.webm"])
   test(`check 5: ${name} is refused and leaves no file`, async ({ page }) => {
-    await edit(page, { hotspots: 0 })
-    await press(page, "Add hotspot")
+    await addHotspot(page)
     await press(page, "Video")
     await chooseFile(
       page,
@@ -130,8 +125,7 @@ for (const name of ["ninety-seconds.mp4", "ninety-seconds-no-length.webm"])
 test("a video is filmed, and survives a change of action and back", async ({
   page,
 }) => {
-  await edit(page, { hotspots: 0 })
-  await press(page, "Add hotspot")
+  await addHotspot(page)
   await press(page, "Video")
   await press(page, "Save")
   await expect(page.getByText("Record or import a video first")).toBeVisible()
@@ -187,8 +181,7 @@ test("check 12: deleting the scene frees the slot and removes every file", async
 test("a reload keeps the draft and its recording, and Cancel asks first", async ({
   page,
 }) => {
-  await edit(page, { hotspots: 0 })
-  await press(page, "Add hotspot")
+  await addHotspot(page)
   await page.getByLabel("Label").fill("كرة ボール 👨‍👩‍👧")
   await record(page)
   await page.reload()

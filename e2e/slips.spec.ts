@@ -1,13 +1,11 @@
 import { readFileSync } from "node:fs"
 import { control, expect, press, tapPhoto, test } from "./support/app"
-import { chooseFile } from "./support/builder"
+import { addHotspot, chooseFile, edit } from "./support/builder"
 import { centreOf } from "./support/player"
-import { openWithScene, storedFiles, storedRecord } from "./support/storage"
+import { storedFiles, storedRecord } from "./support/storage"
 
 async function startRecording(page) {
-  await openWithScene(page, { hotspots: 0 })
-  await press(page, "Edit scene")
-  await press(page, "Add hotspot")
+  await addHotspot(page)
   await press(page, "Record")
   await expect(page.getByText(/0:0[2-9] of 1:00/)).toBeVisible()
 }
@@ -21,8 +19,7 @@ const holdFiles = (page) =>
   })
 
 async function startCopying(page, fixture) {
-  await openWithScene(page, { hotspots: [{ actionType: "video" }] })
-  await press(page, "Edit scene")
+  await edit(page, { hotspots: [{ actionType: "video" }] })
   await tapPhoto(page, 0.1, 0.1)
   await holdFiles(page)
   const video = readFileSync(`tests/fixtures/${fixture}`)

@@ -1,6 +1,6 @@
 import { control, expect, press, tapPhoto, test } from "./support/app"
-import { record } from "./support/builder"
-import { openWithScene, storedScene } from "./support/storage"
+import { addHotspot, edit, record } from "./support/builder"
+import { storedScene } from "./support/storage"
 
 async function goBack(page) {
   await page.waitForFunction(() => history.state?.backGuard === 3)
@@ -11,12 +11,6 @@ async function goBack(page) {
         history.back()
       }),
   )
-}
-
-async function addHotspot(page) {
-  await openWithScene(page, { hotspots: 0 })
-  await press(page, "Edit scene")
-  await press(page, "Add hotspot")
 }
 
 test("Back closes one thing at a time, and leaves the app last", async ({
@@ -41,8 +35,7 @@ test("Back closes one thing at a time, and leaves the app last", async ({
 })
 
 test("Back does not reach the Editor under a preview", async ({ page }) => {
-  await openWithScene(page)
-  await press(page, "Edit scene")
+  await edit(page)
   await press(page, "Preview")
   await expect(control(page, "Exit player")).toBeVisible()
   await page.reload()
@@ -81,8 +74,7 @@ for (const [way, leave] of [
 test("Back asks about a typed label, and leaves Undo whole", async ({
   page,
 }) => {
-  await openWithScene(page)
-  await press(page, "Edit scene")
+  await edit(page)
   await tapPhoto(page, 0.1, 0.1)
   await page.getByLabel("Label").fill("Juice")
   await goBack(page)

@@ -1,5 +1,6 @@
 import sharp from "sharp"
 import { control, expect, fingers, onPhoto, press } from "./app"
+import { openWithScene } from "./storage"
 
 /** A picture that is red on its left half and blue on its right. */
 export const twoTone = (width = 1200, height = 800) =>
@@ -34,6 +35,20 @@ export async function createFromFile(page, buffer, name = "photo.jpg") {
   )
   await press(page, "Create scene")
   await expect(page.getByTestId("scene-photo")).toBeVisible()
+}
+
+/** Opens the fixture scene in the Editor; `sceneFixture` explains the options. */
+export async function edit(page, options) {
+  const document = await openWithScene(page, options)
+  await press(page, "Edit scene")
+  await expect(page.getByTestId("scene-photo")).toBeVisible()
+  return document
+}
+
+/** Opens the sheet of a first hotspot, in a scene that has none. */
+export async function addHotspot(page) {
+  await edit(page, { hotspots: 0 })
+  await press(page, "Add hotspot")
 }
 
 /** Drags a finger between two points given as fractions of the photo. */
