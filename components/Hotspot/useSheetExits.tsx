@@ -48,7 +48,7 @@ export default function useSheetExits(
     else attempt(draftActions.discard)
   }
 
-  function leave(loss: Loss, unrecorded = () => accept(loss)) {
+  function leave(loss: Loss, { mayBeSlip = false } = {}) {
     // Stopping would put the second try in place of the unsaved first.
     if (isRetaking) return setAsking("retake")
     const hasNewMedia =
@@ -58,20 +58,16 @@ export default function useSheetExits(
       isVideoArriving()
     void recordingActions.stop()
     if (hasNewMedia) setAsking(loss)
-    else unrecorded()
+    else if (mayBeSlip && hasUnsavedChoices(draft, document))
+      setAsking("choices")
+    else accept(loss)
   }
 
   return {
     cancel: () => leave("recording"),
     deleteHotspot: () => leave("hotspot"),
     /** Back, Escape or a swipe may be a slip, so they ask about more than Cancel does. */
-    dismiss: () =>
-      leave(
-        "recording",
-        hasUnsavedChoices(draft, document) ?
-          () => setAsking("choices")
-        : undefined,
-      ),
+    dismiss: () => leave("recording", { mayBeSlip: true }),
     question: asking && (
       <Confirm
         confirmLabel="Discard"
